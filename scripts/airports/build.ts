@@ -1,0 +1,4 @@
+import { runScript } from '../runScript';
+import { writeCatalog } from './writeCatalog';
+
+void runScript(writeCatalog);

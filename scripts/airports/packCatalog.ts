@@ -1,0 +1,44 @@
+import { buildKdTree } from 'services/airports/kdTree';
+import { buildLineTable } from 'services/airports/lineTable';
+import { buildNgramIndex } from 'services/airports/ngramIndex';
+import type { PackedCatalog } from 'services/airports/packedCatalog';
+import { packPositions } from 'services/airports/positionTable';
+import {
+  encodeAttributeLine,
+  encodeFacilityLine,
+  encodeSearchLine,
+} from 'services/airports/rowCodec';
+import type { Airport, AirportType, DetailedAirport } from 'types/airport';
+
+const TIER_COUNT = 5;
+const TIERS: Record<AirportType, number> = {
+  large_airport: 0,
+  medium_airport: 1,
+  small_airport: 2,
+  heliport: 3,
+  seaplane_base: 3,
+  balloonport: 3,
+  closed: 4,
+};
+
+const compareRank = (first: Airport, second: Airport): number =>
+  TIERS[first.type] - TIERS[second.type] ||
+  (first.ident < second.ident ? -1 : 1);
+
+export const packCatalog = (airports: DetailedAirport[]): PackedCatalog => {
+  const rows = [...airports].sort(compareRank);
+  const searchLines = buildLineTable(rows.map(encodeSearchLine));
+  const positions = packPositions(rows);
+  return {
+    tierEndRows: Array.from(
+      { length: TIER_COUNT },
+      (_, tier) => rows.filter(({ type }) => TIERS[type] <= tier).length,
+    ),
+    searchLines,
+    attributeLines: buildLineTable(rows.map(encodeAttributeLine)),
+    facilityLines: buildLineTable(rows.map(encodeFacilityLine)),
+    positions,
+    ngramIndex: buildNgramIndex(searchLines),
+    kdTree: buildKdTree(positions, rows.length),
+  };
+};

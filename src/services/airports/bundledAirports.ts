@@ -1,0 +1,21 @@
+import {
+  createAirportCatalog,
+  type AirportCatalog,
+} from 'services/airports/airportCatalog';
+import type { AirportEdition } from 'types/airport';
+
+import edition from '../../../data/bundled/edition.json';
+
+export interface AirportSource {
+  edition: AirportEdition;
+  loadCatalog: () => Promise<AirportCatalog>;
+}
+
+export const bundledAirports: AirportSource = {
+  edition: edition as AirportEdition,
+  loadCatalog: async () => {
+    const { default: packed } =
+      await import('../../../data/bundled/catalog.json');
+    return createAirportCatalog(packed);
+  },
+};
