@@ -1,0 +1,141 @@
+import {
+  parseCoordinate,
+  parsePosition,
+} from 'formats/coordinates/coordinateReader';
+import {
+  createCoordinateDraft,
+  parseCoordinateDraft,
+  setCoordinateText,
+  type CoordinateDraft,
+  type CoordinateFormat,
+  type CoordinatePart,
+} from 'formats/forms/coordinateDraft';
+import {
+  validateFields,
+  type FieldErrors,
+  type FormValidation,
+} from 'formats/forms/fieldErrors';
+import { positionSchema, type Axis, type Position } from 'types/position';
+import { waypointFieldsSchema, type WaypointFields } from 'types/waypoint';
+
+export const AXES: Axis[] = ['lat', 'lon'];
+
+export interface WaypointDraft extends Record<Axis, CoordinateDraft> {
+  name: string;
+  ident: string;
+  notes: string;
+  format: CoordinateFormat;
+}
+
+export const createWaypointDraft = ({
+  name = '',
+  ident = '',
+  notes = '',
+  lat,
+  lon,
+}: Partial<WaypointFields>): WaypointDraft => ({
+  name,
+  ident,
+  notes,
+  format: 'decimal',
+  lat: createCoordinateDraft(lat, 'lat', 'decimal'),
+  lon: createCoordinateDraft(lon, 'lon', 'decimal'),
+});
+
+/** Converts each readable coordinate. Unreadable text is kept, in the degrees field. */
+export const setCoordinateFormat = (
+  draft: WaypointDraft,
+  format: CoordinateFormat,
+): WaypointDraft => {
+  if (format === draft.format) return draft;
+  const convertAxis = (axis: Axis): CoordinateDraft => {
+    const { hemisphere, degreesText, minutesText } = draft[axis];
+    const angle = parseCoordinateDraft(draft[axis], axis, draft.format);
+    return angle.isOk
+      ? { ...createCoordinateDraft(angle.value, axis, format), hemisphere }
+      : {
+          hemisphere,
+          degreesText: minutesText
+            ? `${degreesText}° ${minutesText}`
+            : degreesText,
+          minutesText: '',
+        };
+  };
+  return { ...draft, format, lat: convertAxis('lat'), lon: convertAxis('lon') };
+};
+
+/** Fills both coordinates if the degrees field of `axis` holds a pair. `37,5` is one number. */
+export const distributePair = (
+  draft: WaypointDraft,
+  axis: Axis,
+): WaypointDraft => {
+  const { degreesText } = draft[axis];
+  // `37 75` is more likely mistyped minutes than a pair of whole degrees.
+  const isDegreesAndMinutes = /^\W*\d+°? +[\d.,]+['′’]?\s*$/.test(degreesText);
+  if (isDegreesAndMinutes || parseCoordinate(degreesText, axis).isOk)
+    return draft;
+  const position = parsePosition(degreesText);
+  if (!position.isOk) return draft;
+  return {
+    ...draft,
+    lat: createCoordinateDraft(position.value.lat, 'lat', draft.format),
+    lon: createCoordinateDraft(position.value.lon, 'lon', draft.format),
+  };
+};
+
+/** True when `nextText` is `previousText` with one character inserted or deleted. */
+const isKeystroke = (previousText: string, nextText: string): boolean => {
+  const [shorter, longer] = [previousText, nextText].sort(
+    (first, second) => first.length - second.length,
+  );
+  if (longer.length - shorter.length !== 1) return false;
+  const index = longer
+    .split('')
+    .findIndex((character, offset) => character !== shorter[offset]);
+  return longer.slice(index + 1) === shorter.slice(index);
+};
+
+/** A pasted pair fills both coordinates at once; a pair being typed is left until it is complete. */
+export const editCoordinate = (
+  draft: WaypointDraft,
+  axis: Axis,
+  part: CoordinatePart,
+  text: string,
+): WaypointDraft => {
+  const edited = {
+    ...draft,
+    [axis]: setCoordinateText(draft[axis], axis, part, text),
+  };
+  return isKeystroke(draft[axis][part], text)
+    ? edited
+    : distributePair(edited, axis);
+};
+
+const parseAxes = (
+  draft: WaypointDraft,
+): { position: Partial<Position>; errors: FieldErrors } => {
+  const position: Partial<Position> = {};
+  const errors: FieldErrors = {};
+  for (const axis of AXES) {
+    const angle = parseCoordinateDraft(draft[axis], axis, draft.format);
+    if (angle.isOk) position[axis] = angle.value;
+    else errors[axis] = angle.error;
+  }
+  return { position, errors };
+};
+
+export const getDraftPosition = (draft: WaypointDraft): Position | undefined =>
+  positionSchema.safeParse(parseAxes(draft).position).data;
+
+export const validateWaypointDraft = (
+  draft: WaypointDraft,
+): FormValidation<WaypointFields> => {
+  const { position, errors } = parseAxes(AXES.reduce(distributePair, draft));
+  const candidate = {
+    name: draft.name.trim(),
+    ident: draft.ident.trim().toUpperCase() || undefined,
+    notes: draft.notes.trim() || undefined,
+    ...position,
+  };
+  return validateFields(waypointFieldsSchema, candidate, errors);
+};
