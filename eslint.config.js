@@ -12,7 +12,7 @@ const ALLOWED_IMPORTS = {
   services: DOMAIN_LAYERS,
   components: ['theme', ...BASE_LAYERS],
   theme: BASE_LAYERS,
-  formats: DOMAIN_LAYERS,
+  formats: ['flight', ...BASE_LAYERS],
   flight: BASE_LAYERS,
   types: BASE_LAYERS,
   constants: BASE_LAYERS,
@@ -23,7 +23,7 @@ const LAYER_ZONES = Object.entries(ALLOWED_IMPORTS).map(
   ([layer, allowedLayers]) => ({
     target: `./src/${layer}`,
     from: './src',
-    except: [layer, ...allowedLayers].map((name) => `./${name}`),
+    except: [...new Set([layer, ...allowedLayers])].map((name) => `./${name}`),
   }),
 );
 

@@ -17,3 +17,11 @@ export const toggleMember = <T>(members: ReadonlySet<T>, member: T): Set<T> => {
   if (!nextMembers.delete(member)) nextMembers.add(member);
   return nextMembers;
 };
+
+export const omitById = <T extends { id: string }>(
+  items: readonly T[],
+  omitted: readonly { id: string }[],
+): T[] => {
+  const omittedIds = new Set(omitted.map(({ id }) => id));
+  return items.filter(({ id }) => !omittedIds.has(id));
+};

@@ -6,6 +6,7 @@ import {
   createCoordinateDraft,
   parseCoordinateDraft,
   setCoordinateText,
+  setHemisphere,
   type CoordinateDraft,
   type CoordinateFormat,
   type CoordinatePart,
@@ -111,6 +112,19 @@ export const editCoordinate = (
     : distributePair(edited, axis);
 };
 
+/** Called when a coordinate loses focus: splits a typed pair, and moves a sign into the control. */
+export const finishCoordinate = (
+  draft: WaypointDraft,
+  axis: Axis,
+): WaypointDraft => {
+  const distributed = distributePair(draft, axis);
+  const coordinate = distributed[axis];
+  return {
+    ...distributed,
+    [axis]: setHemisphere(coordinate, axis, coordinate.hemisphere),
+  };
+};
+
 const parseAxes = (
   draft: WaypointDraft,
 ): { position: Partial<Position>; errors: FieldErrors } => {
@@ -124,8 +138,19 @@ const parseAxes = (
   return { position, errors };
 };
 
-export const getDraftPosition = (draft: WaypointDraft): Position | undefined =>
-  positionSchema.safeParse(parseAxes(draft).position).data;
+/** Returns the position so far. Its errors cover only readable coordinates that are out of range. */
+export const previewPosition = (
+  draft: WaypointDraft,
+): FormValidation<Position> => {
+  const { position, errors: parseErrors } = parseAxes(draft);
+  const { fields, errors } = validateFields(positionSchema, position, {});
+  return {
+    fields,
+    errors: Object.fromEntries(
+      Object.entries(errors).filter(([axis]) => !parseErrors[axis]),
+    ),
+  };
+};
 
 export const validateWaypointDraft = (
   draft: WaypointDraft,

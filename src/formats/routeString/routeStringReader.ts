@@ -28,6 +28,7 @@ export interface RouteToken {
   meanings: PointSnapshot[];
   /** The chosen meaning; absent when there is an `error`. */
   point?: PointSnapshot;
+  isUserChoice?: boolean;
   error?: string;
 }
 
@@ -137,7 +138,12 @@ export const readRouteString = (
     const key = `${fullText} ${texts.slice(0, index).filter((earlier) => earlier === fullText).length}`;
     const meanings = findMeanings(text, lookUpPoints);
     return meanings.isOk
-      ? { text, key, meanings: meanings.value }
+      ? {
+          text,
+          key,
+          meanings: meanings.value,
+          isUserChoice: choices[key] !== undefined,
+        }
       : { text, key, meanings: [], error: meanings.error };
   });
 

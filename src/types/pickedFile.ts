@@ -1,0 +1,5 @@
+export interface PickedFile {
+  name: string;
+  uri: string;
+  sizeBytes: number;
+}
