@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { FlatList, View } from 'react-native';
+
+import Divider from 'components/Divider';
+import { defineStyles } from 'theme/paletteContext';
+import { RADII, SPACE } from 'theme/tokens';
+
+interface Props<T> {
+  items: T[];
+  getKey: (item: T, index: number) => string;
+  renderRow: (item: T) => ReactElement;
+  /** Gives each row a card of its own. */
+  isSeparated?: boolean;
+  header?: ReactElement;
+  footer?: ReactElement;
+  empty?: ReactElement;
+}
+
+/** A virtualised list whose rows form one rounded card. */
+const CardList = <T,>({
+  items,
+  getKey,
+  renderRow,
+  isSeparated = false,
+  header,
+  footer,
+  empty,
+}: Props<T>): ReactElement => {
+  const styles = useStyles();
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item, index }) => {
+        const isFirst = isSeparated || index === 0;
+        const isLast = isSeparated || index === items.length - 1;
+        return (
+          <View
+            style={[
+              styles.row,
+              isFirst && styles.firstRow,
+              isLast && styles.lastRow,
+            ]}
+          >
+            {!isFirst && <Divider isInset />}
+            {renderRow(item)}
+          </View>
+        );
+      }}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={empty}
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps='handled'
+      tabIndex={0}
+      initialNumToRender={12}
+      windowSize={5}
+    />
+  );
+};
+
+const useStyles = defineStyles((palette) => ({
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+  },
+  header: { gap: SPACE.md, marginBottom: SPACE.md },
+  row: { overflow: 'hidden', backgroundColor: palette.card },
+  firstRow: {
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
+  },
+  lastRow: {
+    marginBottom: SPACE.md,
+    borderBottomLeftRadius: RADII.card,
+    borderBottomRightRadius: RADII.card,
+  },
+}));
+
+export default CardList;
