@@ -9,5 +9,5 @@ module.exports = {
   ios: expo.ios,
   platforms: [...expo.platforms, 'web'],
   icon: '../assets/icon.png',
-  web: { favicon: '../assets/favicon.png' },
+  web: { favicon: require.resolve('../assets/favicon.png') },
 };

@@ -1,0 +1,10 @@
+import { use } from 'react';
+
+import { ServicesContext, type AppServices } from 'services/appServices';
+
+export const useServices = (): AppServices => {
+  const services = use(ServicesContext);
+  if (!services)
+    throw new Error('useServices requires a ServicesContext ancestor');
+  return services;
+};
