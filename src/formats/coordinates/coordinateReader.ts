@@ -118,6 +118,8 @@ const parseHalves = (
   const lat = parseCoordinate(latText, 'lat');
   const lon = parseCoordinate(lonText, 'lon');
   if (!lat.isOk || !lon.isOk) return undefined;
+  // Otherwise `1e3` would be the pair 1, E3.
+  if (/[NS]/.test(latText) !== /[EW]/.test(lonText)) return undefined;
   const hasExplicitBoundary = [latText, lonText].every((half) =>
     /[°NSEW]/.test(half),
   );

@@ -57,7 +57,7 @@ export const setCoordinateFormat = (
       : {
           hemisphere,
           degreesText: minutesText
-            ? `${degreesText}° ${minutesText}`
+            ? `${degreesText}° ${minutesText}′`
             : degreesText,
           minutesText: '',
         };
@@ -65,17 +65,16 @@ export const setCoordinateFormat = (
   return { ...draft, format, lat: convertAxis('lat'), lon: convertAxis('lon') };
 };
 
-/** Fills both coordinates if the degrees field of `axis` holds a pair. `37,5` is one number. */
-export const distributePair = (
+/** Fills both coordinates if `text`, entered for `axis`, is a pair. `37,5` is one number. */
+const distributePair = (
   draft: WaypointDraft,
   axis: Axis,
+  text: string,
 ): WaypointDraft => {
-  const { degreesText } = draft[axis];
   // `37 75` is more likely mistyped minutes than a pair of whole degrees.
-  const isDegreesAndMinutes = /^\W*\d+°? +[\d.,]+['′’]?\s*$/.test(degreesText);
-  if (isDegreesAndMinutes || parseCoordinate(degreesText, axis).isOk)
-    return draft;
-  const position = parsePosition(degreesText);
+  const isDegreesAndMinutes = /^\W*\d+°? +[\d.,]+['′’]?\s*$/.test(text);
+  if (isDegreesAndMinutes || parseCoordinate(text, axis).isOk) return draft;
+  const position = parsePosition(text);
   if (!position.isOk) return draft;
   return {
     ...draft,
@@ -109,7 +108,7 @@ export const editCoordinate = (
   };
   return isKeystroke(draft[axis][part], text)
     ? edited
-    : distributePair(edited, axis);
+    : distributePair(edited, axis, text);
 };
 
 /** Called when a coordinate loses focus: splits a typed pair, and moves a sign into the control. */
@@ -117,7 +116,7 @@ export const finishCoordinate = (
   draft: WaypointDraft,
   axis: Axis,
 ): WaypointDraft => {
-  const distributed = distributePair(draft, axis);
+  const distributed = distributePair(draft, axis, draft[axis].degreesText);
   const coordinate = distributed[axis];
   return {
     ...distributed,
@@ -155,7 +154,7 @@ export const previewPosition = (
 export const validateWaypointDraft = (
   draft: WaypointDraft,
 ): FormValidation<WaypointFields> => {
-  const { position, errors } = parseAxes(AXES.reduce(distributePair, draft));
+  const { position, errors } = parseAxes(AXES.reduce(finishCoordinate, draft));
   const candidate = {
     name: draft.name.trim(),
     ident: draft.ident.trim().toUpperCase() || undefined,
