@@ -13,11 +13,8 @@ const UNTRANSPILED_PACKAGES = [
 
 const createProject = (displayName, testPatterns) => ({
   displayName,
-  preset: 'jest-expo',
   testMatch: testPatterns.map((pattern) => `<rootDir>/${pattern}`),
   modulePaths: ['<rootDir>/src'],
-  resolver: 'react-native-worklets/jest/resolver',
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/jestSetup.ts'],
   transformIgnorePatterns: [
     `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
@@ -27,10 +24,20 @@ const createProject = (displayName, testPatterns) => ({
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    createProject('unit', [
-      '{src,dev,scripts}/**/*.test.{ts,tsx}',
-      'test/faults/*.test.{ts,tsx}',
-    ]),
+    createProject('unit', ['{src,dev,scripts,test/faults}/**/*.test.ts']),
+    {
+      ...createProject('native', ['{src,test/faults}/**/*.test.tsx']),
+      preset: 'jest-expo',
+      resolver: 'react-native-worklets/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      // Metro loads these from source. Their prebuilt copies hold worklets of another version.
+      moduleNameMapper: {
+        '^react-native-draggable-flatlist$':
+          'react-native-draggable-flatlist/src',
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      },
+    },
     createProject('gpsbabel', ['test/gpsbabel/*.test.ts']),
     createProject('reference', ['test/reference/*.test.ts']),
   ],

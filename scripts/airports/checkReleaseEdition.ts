@@ -1,5 +1,5 @@
+import { airportCount } from '../../data/bundled/edition.json';
 import { runScript } from '../runScript';
-import { EDITION_PATH } from './paths';
 import { requireFullEdition } from './requireFullEdition';
 
-void runScript(() => requireFullEdition(EDITION_PATH));
+void runScript(() => requireFullEdition(airportCount));
