@@ -8,13 +8,27 @@ interface Props {
   children: ReactNode;
   /** For rows that bring their own padding. */
   isFlush?: boolean;
+  /** A border instead of a shadow, which an image capture can distort. */
+  isOutlined?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-const Card = ({ children, isFlush = false, style }: Props): ReactElement => {
+const Card = ({
+  children,
+  isFlush = false,
+  isOutlined = false,
+  style,
+}: Props): ReactElement => {
   const styles = useStyles();
   return (
-    <View style={[styles.card, isFlush ? styles.flush : styles.padded, style]}>
+    <View
+      style={[
+        styles.card,
+        isOutlined ? styles.outlined : styles.raised,
+        isFlush ? styles.flush : styles.padded,
+        style,
+      ]}
+    >
       {children}
     </View>
   );
@@ -24,8 +38,9 @@ const useStyles = defineStyles((palette) => ({
   card: {
     backgroundColor: palette.card,
     borderRadius: RADII.card,
-    boxShadow: BOX_SHADOWS.resting,
   },
+  raised: { boxShadow: BOX_SHADOWS.resting },
+  outlined: { borderWidth: 1, borderColor: palette.line },
   flush: { overflow: 'hidden' },
   padded: { padding: SPACE.lg, gap: SPACE.sm },
 }));

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 
 import Divider from 'components/Divider';
@@ -27,8 +27,18 @@ const CardList = <T,>({
   empty,
 }: Props<T>): ReactElement => {
   const styles = useStyles();
+  const listRef = useRef<FlatList<T>>(null);
+  const firstKey = items.length > 0 ? getKey(items[0], 0) : undefined;
+
+  // New records are added at the top, which may be scrolled out of view.
+  useEffect(
+    () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
+    [firstKey],
+  );
+
   return (
     <FlatList
+      ref={listRef}
       data={items}
       keyExtractor={getKey}
       renderItem={({ item, index }) => {

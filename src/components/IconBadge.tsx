@@ -7,6 +7,9 @@ import { usePalette } from 'theme/paletteContext';
 import { RADII } from 'theme/tokens';
 import type { Tone } from 'types/notice';
 
+// A translucent tint shows on both the page and a card.
+const TINT_ALPHA_HEX = '1A';
+
 interface Props {
   icon: IconName;
   tone?: Tone;
@@ -15,12 +18,16 @@ interface Props {
 
 const IconBadge = ({ icon, tone = 'info', size = 38 }: Props): ReactElement => {
   const palette = usePalette();
-  const { foreground, background } = TONE_COLORS[tone];
+  const { foreground } = TONE_COLORS[tone];
   return (
     <View
       style={[
         styles.circle,
-        { width: size, height: size, backgroundColor: palette[background] },
+        {
+          width: size,
+          height: size,
+          backgroundColor: palette[foreground] + TINT_ALPHA_HEX,
+        },
       ]}
     >
       <Icon name={icon} size={size / 2} color={foreground} />

@@ -81,7 +81,11 @@ const useStyles = defineStyles((palette) => ({
     width: '100%',
     maxWidth: SIZES.maxContentWidth,
   },
-  stackBar: { backgroundColor: palette.card },
+  stackBar: {
+    backgroundColor: palette.card,
+    borderBottomWidth: 1,
+    borderColor: palette.line,
+  },
   bar: { flexDirection: 'row' },
   barWithBack: { paddingVertical: SPACE.sm, paddingRight: SPACE.sm },
   barWithoutBack: { paddingTop: SPACE.md, paddingHorizontal: SPACE.lg },

@@ -57,7 +57,7 @@ const BottomTabs = (): ReactElement => {
         tabBarInactiveTintColor: palette.secondary,
         // The bar has a fixed height, as the system's own tab bars do.
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { ...TEXT_STYLES.caption },
+        tabBarLabelStyle: { ...TEXT_STYLES.caption, fontFamily: 'System' },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >

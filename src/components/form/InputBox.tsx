@@ -1,10 +1,17 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import {
+  TextInput,
+  useWindowDimensions,
+  View,
+  type TextInputProps,
+} from 'react-native';
 
 import AppText from 'components/AppText';
 import Icon, { type IconName } from 'components/Icon';
 import { defineStyles, usePalette } from 'theme/paletteContext';
 import { RADII, SIZES, SPACE, TEXT_STYLES } from 'theme/tokens';
+
+const MULTILINE_HEIGHT = 88;
 
 export interface InputBoxProps extends TextInputProps {
   /** The accessible name. */
@@ -27,6 +34,7 @@ const InputBox = ({
 }: InputBoxProps): ReactElement => {
   const styles = useStyles();
   const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -55,7 +63,13 @@ const InputBox = ({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, inputProps.multiline && styles.multiline]}
+        style={[
+          styles.input,
+          inputProps.multiline && [
+            styles.multiline,
+            { minHeight: MULTILINE_HEIGHT * fontScale },
+          ],
+        ]}
       />
       {unit !== undefined && (
         <AppText variant='label' style={styles.unit}>
@@ -91,7 +105,6 @@ const useStyles = defineStyles((palette) => ({
     outlineWidth: 0,
   },
   multiline: {
-    minHeight: 96,
     paddingVertical: SPACE.md,
     textAlignVertical: 'top',
   },

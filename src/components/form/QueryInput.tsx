@@ -21,7 +21,7 @@ const QueryInput = ({
 }: Props): ReactElement => (
   <InputBox
     label={label}
-    placeholder={label}
+    placeholder='Search'
     icon='search-outline'
     value={query}
     onChangeText={onChange}

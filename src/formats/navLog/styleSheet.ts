@@ -12,8 +12,9 @@ export const buildStyleSheet = ({
 }: PageSize): string => `
 @page { size: ${widthPt}pt ${heightPt}pt; margin: ${PAGE_MARGIN_PT}pt; }
 * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-body {
-  margin: 0; color: #0f172a; -webkit-text-size-adjust: none;
+body { margin: 0 1pt; }
+html {
+  color: #0f172a; -webkit-text-size-adjust: none;
   font: ${fontSizePt}pt/${LINE_HEIGHT_EM} -apple-system, Roboto, Helvetica, Arial, sans-serif;
   font-variant-numeric: tabular-nums;
 }
@@ -34,7 +35,7 @@ caption, td { overflow-wrap: anywhere; }
 .pair td:first-child { width: 36%; }
 .grid th, .grid td { border: 0.5pt solid #64748b; text-align: center; vertical-align: middle; }
 .grid th { padding: 0.2em 0; background: #e2e8f0; font-size: 0.85em; }
-.grid .figures td { height: 3.1em; padding: 0.2em 0; }
+.grid .figures td { height: 3.1rem; padding: 0.2em 0; }
 .grid .text td { text-align: left; }
 .title td { background: #f1f5f9; font-weight: 700; }
 .heading { font-size: 1.25em; font-weight: 700; }

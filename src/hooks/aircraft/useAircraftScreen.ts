@@ -67,7 +67,7 @@ export const useAircraftScreen = (): AircraftModel => {
             onPress: async () =>
               showOutcome(
                 await dispatch(duplicateAircraft(aircraft)),
-                'Copy added at the top',
+                'Aircraft duplicated',
               ),
           },
           aircraft.isPreset && {

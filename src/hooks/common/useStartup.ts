@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { useForegroundEffect } from 'hooks/common/useForegroundEffect';
+import { showToast } from 'services/toasts';
 import { verifyEntitlement } from 'store/actions/billingActions';
 import { loadRecords } from 'store/actions/storageActions';
 import { useAppDispatch, useAppSelector } from 'store/typedHooks';
@@ -20,6 +21,14 @@ export const useStartup = (): { isReady: boolean; isDark: boolean } => {
   useEffect(() => {
     void dispatch(loadRecords()).then(() => dispatch(verifyEntitlement()));
   }, [dispatch]);
+
+  // The banner for this error may be scrolled away or on another screen.
+  const autosaveError = useAppSelector(
+    ({ transient }) => transient.autosaveError,
+  );
+  useEffect(() => {
+    if (autosaveError) showToast(autosaveError, 'error');
+  }, [autosaveError]);
 
   useForegroundEffect(() => {
     if (hasReadStorage) void dispatch(verifyEntitlement());

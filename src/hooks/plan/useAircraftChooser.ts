@@ -1,6 +1,8 @@
 import { useOverlay, type SheetItem } from 'components/overlay/overlayContext';
+import { PRESET_VARIANTS } from 'constants/presets';
 import { formatAircraftName, formatPerformance } from 'formats/aircraftText';
 import { useAppSelector } from 'store/typedHooks';
+import { joinParts } from 'utils/text';
 
 interface ChooserOptions {
   title: string;
@@ -17,7 +19,10 @@ export const useAircraftChooser = (): ((options: ChooserOptions) => void) => {
   return ({ title, selectedId, lastItem, onChoose }) => {
     const items = profiles.map((aircraft): SheetItem => ({
       label: formatAircraftName(aircraft),
-      caption: formatPerformance(aircraft),
+      caption: joinParts(
+        PRESET_VARIANTS.get(aircraft.presetKey),
+        formatPerformance(aircraft),
+      ),
       icon: 'airplane-outline',
       isSelected: aircraft.id === selectedId,
       onPress: () => onChoose(aircraft.id),

@@ -53,11 +53,14 @@ const PaywallScreen = ({
     <StackPage
       title='Unlock Legwork'
       footer={
-        <Button
-          label='Not now'
-          variant='outlined'
-          onPress={navigation.goBack}
-        />
+        <>
+          {message !== undefined && <Banner tone='caution' title={message} />}
+          <Button
+            label='Not now'
+            variant='outlined'
+            onPress={navigation.goBack}
+          />
+        </>
       }
     >
       <ScrollBody>
@@ -66,7 +69,7 @@ const PaywallScreen = ({
           title='Unlimited calculations'
           caption={`${describeAccess(access)} Your routes, waypoints and past results always stay open.`}
         />
-        {message !== undefined && <Banner tone='caution' title={message} />}
+
         {products?.map((product) => (
           <Card key={product.id}>
             <WrapRow isSpread>

@@ -62,7 +62,7 @@ const SortablePoints = ({
 const styles = StyleSheet.create({
   list: { flex: 1 },
   content: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
-  header: { gap: SPACE.xs },
+  header: { gap: SPACE.sm },
   footer: { gap: SPACE.md },
 });
 

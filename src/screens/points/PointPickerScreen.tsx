@@ -56,7 +56,7 @@ const PointPickerScreen = ({
         header={
           <>
             <QueryInput
-              label='Code, name or town'
+              label='Search points'
               testID='point-search'
               isAutoFocused
               query={picker.query}

@@ -28,7 +28,7 @@ const FuelBreakdown = ({ summary }: Props): ReactElement => {
     summary.availableText !== undefined && summary.spareText === undefined;
 
   return (
-    <Card>
+    <Card isOutlined>
       <WrapRow isSpread>
         <AppText role='heading' variant='heading'>
           {summary.title}

@@ -12,7 +12,7 @@ interface Props {
 }
 
 const HeadwindTable = ({ rows }: Props): ReactElement => (
-  <Card>
+  <Card isOutlined>
     <AppText role='heading' variant='heading'>
       What a headwind would cost
     </AppText>

@@ -71,7 +71,7 @@ const LegTable = ({ report, isNarrow, rowTestID }: Props): ReactElement => {
   };
 
   return (
-    <Card style={styles.card}>
+    <Card isOutlined style={styles.card}>
       {!isNarrow && (
         <View aria-hidden>
           <FigureColumns kind='header' cells={labels} />

@@ -50,7 +50,7 @@ const ReportView = ({
       ))}
       <View style={styles.figures}>
         {headlineFigures.map(({ label, value }) => (
-          <Card key={label} style={styles.figure}>
+          <Card isOutlined key={label} style={styles.figure}>
             <View accessible>
               <AppText variant='heading' isCentered>
                 {value}
