@@ -24,7 +24,8 @@ const shiftClock = (startMs) => {
 };
 
 const seedStorage = (records) => {
-  if (localStorage.length > 0) return;
+  if (sessionStorage.getItem('isSeeded')) return;
+  sessionStorage.setItem('isSeeded', 'true');
   for (const [name, data] of Object.entries(records)) {
     localStorage.setItem(
       `legwork/${name}/1`,
