@@ -1,5 +1,6 @@
 // Splits an XML text into small self-contained documents, so that the validator and the
-// parser can run in short steps. Each chunk reopens the elements that enclose it.
+// parser can run in short steps. Each chunk reopens the elements that enclose it, and
+// leaves out indentation and the text-only elements that no reader uses.
 
 const CHUNK_LENGTH = 24_000;
 const MAX_DEPTH = 100;
@@ -33,16 +34,33 @@ interface OpenElement {
 
 const TOKEN_PATTERN = [
   // Group 1: a text-only element with no attribute or entity. It is well-formed by construction.
-  String.raw`([A-Za-z][\w:]*)>[^<&]*</\1>\s*`,
+  String.raw`([A-Za-z][\w:]*)>[^<&]*</\1>`,
   // Group 2: an end tag.
   String.raw`(/)[^<>]*>`,
   // Group 3: a start tag or an empty-element tag.
   String.raw`([^\s<>/!?"']+)(?:\s[^<>"']*(?:(?:"[^<"]*"|'[^<']*')[^<>"']*)*|/)?>`,
-  String.raw`!\[CDATA\[[^]*?\]\]>`,
-  String.raw`!--[^]*?-->`,
-  String.raw`\?[^]*?\?>`,
+  // Group 4: the start of CDATA, a comment or an instruction. Its end is found with indexOf,
+  // because on Hermes a lazy quantifier scans the whole remaining text.
+  String.raw`(!\[CDATA\[|!--|\?)`,
   String.raw`!DOCTYPE[^>\[]*>`,
 ].join('|');
+
+const SECTION_TERMINATORS: Record<string, string> = {
+  '![CDATA[': ']]>',
+  '!--': '-->',
+  '?': '?>',
+};
+
+const findSectionEnd = (
+  text: string,
+  sectionStart: string,
+  offset: number,
+): number => {
+  const terminator = SECTION_TERMINATORS[sectionStart];
+  const terminatorOffset = text.indexOf(terminator, offset);
+  if (terminatorOffset === -1) throw new FileContentError(MALFORMED_REASON);
+  return terminatorOffset + terminator.length;
+};
 
 const getLocalName = (name: string): string =>
   name.slice(name.indexOf(':') + 1);
@@ -73,6 +91,9 @@ const isUnusedLeaf = (
   return parent !== undefined && !isInText && !rules.textTags.has(localName);
 };
 
+const canSplitWithin = (element: OpenElement | undefined): boolean =>
+  element !== undefined && !element.isInRecord && !element.isInText;
+
 /** Mismatched and unclosed tags are left in the chunks for the validator to find. */
 export function* splitXml(
   text: string,
@@ -83,50 +104,63 @@ export function* splitXml(
   let parts: string[] = [];
   let reopenedDepth = 0;
   let chunkOffset = 0;
-  let copiedOffset = 0;
+  let endOffset = 0;
 
   for (
     let token = tokenPattern.exec(text);
     token;
     token = tokenPattern.exec(text)
   ) {
-    const { 0: markup, 1: leafName, 2: endTagSlash, 3: startTagName } = token;
-    const endOffset = tokenPattern.lastIndex;
+    const {
+      0: markup,
+      1: leafName,
+      2: endTagSlash,
+      3: startTagName,
+      4: sectionStart,
+    } = token;
     if (markup === '<') throw new FileContentError(MALFORMED_REASON);
+    if (sectionStart)
+      tokenPattern.lastIndex = findSectionEnd(
+        text,
+        sectionStart,
+        tokenPattern.lastIndex,
+      );
 
-    if (leafName && isUnusedLeaf(leafName, stack[stack.length - 1], rules)) {
-      parts.push(text.slice(copiedOffset, token.index), ' ');
-      copiedOffset = endOffset;
-    } else if (endTagSlash) {
-      stack.pop();
-    } else if (startTagName && !markup.endsWith('/>')) {
-      stack.push(describeElement(startTagName, stack[stack.length - 1], rules));
-      if (stack.length >= MAX_DEPTH)
-        throw new FileContentError(
-          `It is nested ${MAX_DEPTH} levels deep or more.`,
-        );
+    const parent: OpenElement | undefined = stack[stack.length - 1];
+    const isAfterText =
+      token.index > endOffset &&
+      (parent?.isInText || text.slice(endOffset, token.index).trim() !== '');
+    if (isAfterText || !leafName || !isUnusedLeaf(leafName, parent, rules)) {
+      parts.push(
+        text.slice(
+          isAfterText ? endOffset : token.index,
+          tokenPattern.lastIndex,
+        ),
+      );
     }
+    endOffset = tokenPattern.lastIndex;
 
-    const current: OpenElement | undefined = stack[stack.length - 1];
+    if (endTagSlash) stack.pop();
+    if (startTagName && !markup.endsWith('/>'))
+      stack.push(describeElement(startTagName, parent, rules));
+    if (stack.length >= MAX_DEPTH)
+      throw new FileContentError(
+        `It is nested ${MAX_DEPTH} levels deep or more.`,
+      );
+
     if (
       endOffset - chunkOffset >= CHUNK_LENGTH &&
-      current &&
-      !current.isInRecord &&
-      !current.isInText
+      canSplitWithin(stack[stack.length - 1])
     ) {
-      parts.push(
-        text.slice(copiedOffset, endOffset),
-        ...stack.map(({ name }) => `</${name}>`).reverse(),
-      );
+      parts.push(...stack.map(({ name }) => `</${name}>`).reverse());
       yield { xml: parts.join(''), reopenedDepth, endOffset };
       parts = stack.map(({ name }) => `<${name}>`);
       reopenedDepth = stack.length;
       chunkOffset = endOffset;
-      copiedOffset = endOffset;
     }
   }
   yield {
-    xml: parts.join('') + text.slice(copiedOffset),
+    xml: parts.join('') + text.slice(endOffset),
     reopenedDepth,
     endOffset: text.length,
   };
