@@ -2,10 +2,19 @@ import { readFileSync } from 'node:fs';
 
 import { createAirportCatalog } from 'services/airports/airportCatalog';
 
-import { CATALOG_PATH, EDITION_PATH } from '../scripts/airports/paths';
+import {
+  CATALOG_PATH,
+  DETAILS_PATH,
+  EDITION_PATH,
+} from '../scripts/airports/paths';
 
-export const edition = JSON.parse(readFileSync(EDITION_PATH, 'utf8'));
+const readJson = (filePath) => JSON.parse(readFileSync(filePath, 'utf8'));
+
+const details = readJson(DETAILS_PATH);
+
+export const edition = readJson(EDITION_PATH);
 
 export const catalog = createAirportCatalog(
-  JSON.parse(readFileSync(CATALOG_PATH, 'utf8')),
+  readJson(CATALOG_PATH),
+  () => details,
 );

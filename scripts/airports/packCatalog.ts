@@ -1,7 +1,10 @@
 import { buildKdTree } from 'services/airports/kdTree';
 import { buildLineTable } from 'services/airports/lineTable';
 import { buildNgramIndex } from 'services/airports/ngramIndex';
-import type { PackedCatalog } from 'services/airports/packedCatalog';
+import type {
+  PackedCatalog,
+  PackedDetails,
+} from 'services/airports/packedCatalog';
 import { packPositions } from 'services/airports/positionTable';
 import {
   encodeAttributeLine,
@@ -25,20 +28,29 @@ const compareRank = (first: Airport, second: Airport): number =>
   TIERS[first.type] - TIERS[second.type] ||
   (first.ident < second.ident ? -1 : 1);
 
-export const packCatalog = (airports: DetailedAirport[]): PackedCatalog => {
+export interface PackedAirports {
+  catalog: PackedCatalog;
+  details: PackedDetails;
+}
+
+export const packCatalog = (airports: DetailedAirport[]): PackedAirports => {
   const rows = [...airports].sort(compareRank);
   const searchLines = buildLineTable(rows.map(encodeSearchLine));
   const positions = packPositions(rows);
   return {
-    tierEndRows: Array.from(
-      { length: TIER_COUNT },
-      (_, tier) => rows.filter(({ type }) => TIERS[type] <= tier).length,
-    ),
-    searchLines,
-    attributeLines: buildLineTable(rows.map(encodeAttributeLine)),
-    facilityLines: buildLineTable(rows.map(encodeFacilityLine)),
-    positions,
-    ngramIndex: buildNgramIndex(searchLines),
-    kdTree: buildKdTree(positions, rows.length),
+    catalog: {
+      tierEndRows: Array.from(
+        { length: TIER_COUNT },
+        (_, tier) => rows.filter(({ type }) => TIERS[type] <= tier).length,
+      ),
+      searchLines,
+      attributeLines: buildLineTable(rows.map(encodeAttributeLine)),
+      positions,
+      ngramIndex: buildNgramIndex(searchLines),
+    },
+    details: {
+      facilityLines: buildLineTable(rows.map(encodeFacilityLine)),
+      kdTree: buildKdTree(positions, rows.length),
+    },
   };
 };

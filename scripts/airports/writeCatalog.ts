@@ -15,6 +15,7 @@ import { packCatalog } from './packCatalog';
 import {
   CATALOG_PATH,
   CSV_DIRECTORY,
+  DETAILS_PATH,
   EDITION_PATH,
   OUTPUT_DIRECTORY,
   ROOT_DIRECTORY,
@@ -47,15 +48,20 @@ const hashInputs = (): string => {
 /** Writes the bundled airport files, unless they are up to date. */
 export const writeCatalog = async (): Promise<void> => {
   const inputHash = hashInputs();
-  const hasOutput = [CATALOG_PATH, EDITION_PATH, INPUT_HASH_PATH].every(
-    existsSync,
-  );
+  const hasOutput = [
+    CATALOG_PATH,
+    DETAILS_PATH,
+    EDITION_PATH,
+    INPUT_HASH_PATH,
+  ].every(existsSync);
   if (hasOutput && readFileSync(INPUT_HASH_PATH, 'utf8') === inputHash) return;
 
   const { airports, edition } = await readSource();
   rmSync(INPUT_HASH_PATH, { force: true });
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-  writeFileSync(CATALOG_PATH, JSON.stringify(packCatalog(airports)));
+  const { catalog, details } = packCatalog(airports);
+  writeFileSync(CATALOG_PATH, JSON.stringify(catalog));
+  writeFileSync(DETAILS_PATH, JSON.stringify(details));
   writeFileSync(EDITION_PATH, JSON.stringify(edition));
   writeFileSync(INPUT_HASH_PATH, inputHash);
   console.log(

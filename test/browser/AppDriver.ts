@@ -40,7 +40,7 @@ export class AppDriver {
 
   async launchFresh() {
     await this.page.addInitScript(shiftClock, TEST_DATE.getTime());
-    const catalogResponse = this.page.waitForResponse(/catalog/, {
+    const catalogResponse = this.page.waitForResponse(/bundledCatalog/, {
       timeout: 60_000,
     });
     await this.page.goto('/');

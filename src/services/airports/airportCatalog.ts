@@ -1,7 +1,10 @@
 import { MAX_SEARCH_RESULTS, MIN_QUERY_LENGTH } from 'constants/limits';
 import { findNearestRow } from 'services/airports/kdTree';
 import { readLine } from 'services/airports/lineTable';
-import type { PackedCatalog } from 'services/airports/packedCatalog';
+import type {
+  PackedCatalog,
+  PackedDetails,
+} from 'services/airports/packedCatalog';
 import { readPosition } from 'services/airports/positionTable';
 import { decodeAirport, decodeFacilities } from 'services/airports/rowCodec';
 import { findRowsByCode, findRowsByQuery } from 'services/airports/rowSearch';
@@ -21,7 +24,10 @@ export interface AirportCatalog {
   findDetails: (ident: string) => DetailedAirport | undefined;
 }
 
-export const createAirportCatalog = (packed: PackedCatalog): AirportCatalog => {
+export const createAirportCatalog = (
+  packed: PackedCatalog,
+  loadDetails: () => PackedDetails,
+): AirportCatalog => {
   const readAirport = (row: number): Airport =>
     decodeAirport(
       readLine(packed.searchLines, row),
@@ -42,7 +48,9 @@ export const createAirportCatalog = (packed: PackedCatalog): AirportCatalog => {
     },
     findByCode: (code) => findRowsByCode(packed, code).map(readAirport),
     findNearest: (position) =>
-      readAirport(findNearestRow(packed.kdTree, packed.positions, position)),
+      readAirport(
+        findNearestRow(loadDetails().kdTree, packed.positions, position),
+      ),
     findDetails: (ident) => {
       const row = findRowsByCode(packed, ident).find(
         (candidate) => readAirport(candidate).ident === ident,
@@ -50,7 +58,7 @@ export const createAirportCatalog = (packed: PackedCatalog): AirportCatalog => {
       if (row === undefined) return undefined;
       return {
         ...readAirport(row),
-        ...decodeFacilities(readLine(packed.facilityLines, row)),
+        ...decodeFacilities(readLine(loadDetails().facilityLines, row)),
       };
     },
   };

@@ -1,7 +1,4 @@
-import {
-  createAirportCatalog,
-  type AirportCatalog,
-} from 'services/airports/airportCatalog';
+import type { AirportCatalog } from 'services/airports/airportCatalog';
 import type { AirportEdition } from 'types/airport';
 
 import edition from '../../../data/bundled/edition.json';
@@ -13,9 +10,6 @@ export interface AirportSource {
 
 export const bundledAirports: AirportSource = {
   edition: edition as AirportEdition,
-  loadCatalog: async () => {
-    const { default: packed } =
-      await import('../../../data/bundled/catalog.json');
-    return createAirportCatalog(packed);
-  },
+  loadCatalog: async () =>
+    (await import('services/airports/bundledCatalog')).bundledCatalog,
 };

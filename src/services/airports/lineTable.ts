@@ -1,4 +1,4 @@
-export const ROWS_PER_BLOCK = 128;
+export const ROWS_PER_BLOCK = 64;
 
 /** One line per row in a single string, each line preceded and followed by a newline. */
 export interface LineTable {

@@ -9,8 +9,13 @@ export interface PackedCatalog {
   tierEndRows: number[];
   searchLines: LineTable;
   attributeLines: LineTable;
-  facilityLines: LineTable;
+
   positions: string;
   ngramIndex: string;
+}
+
+/** The part that search does not need. Its rows are those of the catalog. */
+export interface PackedDetails {
+  facilityLines: LineTable;
   kdTree: string;
 }

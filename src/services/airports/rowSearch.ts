@@ -1,4 +1,8 @@
-import { readBlock, ROWS_PER_BLOCK } from 'services/airports/lineTable';
+import {
+  readBlock,
+  readLine,
+  ROWS_PER_BLOCK,
+} from 'services/airports/lineTable';
 import { findCandidateBlocks } from 'services/airports/ngramIndex';
 import type { PackedCatalog } from 'services/airports/packedCatalog';
 import { encodeSearchText, FIELD_SEPARATOR } from 'services/airports/rowCodec';
@@ -7,28 +11,41 @@ import { foldText, listSpellings } from 'utils/searchText';
 /** Returns the first `limit` matching rows from `startRow` up to `endRow`, in order. */
 type RowScanner = (startRow: number, endRow: number, limit: number) => number[];
 
+/** Returns the offset of the next line, from `lineStart` on, that has every pattern, or -1. */
+const findNextMatch = (
+  blockText: string,
+  patterns: string[],
+  lineStart: number,
+): number => {
+  let candidateStart = lineStart;
+  let matchedCount = 0;
+  for (
+    let index = 0;
+    matchedCount < patterns.length;
+    index = (index + 1) % patterns.length
+  ) {
+    const offset = blockText.indexOf(patterns[index], candidateStart);
+    if (offset === -1) return -1;
+    // No line before this occurrence can match, so the search jumps to its line.
+    const occurrenceLineStart = blockText.lastIndexOf('\n', offset);
+    matchedCount =
+      occurrenceLineStart === candidateStart ? matchedCount + 1 : 1;
+    candidateStart = occurrenceLineStart;
+  }
+  return candidateStart;
+};
+
 /** Returns the indexes of the lines of `blockText` that contain every pattern. */
 const findMatchingLines = (blockText: string, patterns: string[]): number[] => {
   const lineIndexes: number[] = [];
-  let lineIndex = 0;
-  let lineStart = 0;
-
-  while (lineStart < blockText.length - 1) {
-    // No line before the furthest of the patterns' next occurrences can match.
-    let furthestOffset = lineStart;
-    for (const pattern of patterns) {
-      const offset = blockText.indexOf(pattern, lineStart);
-      if (offset === -1) return lineIndexes;
-      furthestOffset = Math.max(furthestOffset, offset);
+  let matchStart = findNextMatch(blockText, patterns, 0);
+  for (let lineIndex = 0, lineStart = 0; matchStart !== -1; lineIndex++) {
+    const nextLineStart = blockText.indexOf('\n', lineStart + 1);
+    if (lineStart === matchStart) {
+      lineIndexes.push(lineIndex);
+      matchStart = findNextMatch(blockText, patterns, nextLineStart);
     }
-
-    let lineEnd = blockText.indexOf('\n', lineStart + 1);
-    if (furthestOffset < lineEnd) lineIndexes.push(lineIndex);
-    do {
-      lineIndex++;
-      lineStart = lineEnd;
-      lineEnd = blockText.indexOf('\n', lineStart + 1);
-    } while (lineEnd !== -1 && lineEnd <= furthestOffset);
+    lineStart = nextLineStart;
   }
   return lineIndexes;
 };
@@ -69,39 +86,60 @@ export const findRowsByCode = (
   return Array.from(new Set(rows));
 };
 
+/** Scans for rows that match all the patterns of any one list. */
+const createUnionScanner = (
+  catalog: PackedCatalog,
+  patternLists: string[][],
+): RowScanner => {
+  const scanners = patternLists.map((patterns) =>
+    createRowScanner(catalog, patterns),
+  );
+  return (startRow, endRow, limit) =>
+    scanners
+      .flatMap((scanRows) => scanRows(startRow, endRow, limit))
+      .sort((first, second) => first - second);
+};
+
+/** Returns the distinct words of `spelling`, longest first, as that is likely the rarest. */
+const listWords = (spelling: string): string[] =>
+  Array.from(new Set(encodeSearchText(spelling).split(' '))).sort(
+    (first, second) => second.length - first.length,
+  );
+
 /** Returns up to `limit` rows: exact codes, then per tier word-start matches before the rest. */
 export const findRowsByQuery = (
   catalog: PackedCatalog,
   query: string,
   limit: number,
 ): number[] => {
-  const wordLists = listSpellings(query)
-    .filter(Boolean)
-    .map((spelling) =>
-      Array.from(new Set(encodeSearchText(spelling).split(' '))),
-    );
-  const wordStartScanners = wordLists.map((words) =>
-    createRowScanner(
-      catalog,
-      words.map((word) => ` ${word}`),
-    ),
+  const wordLists = listSpellings(query).filter(Boolean).map(listWords);
+  const wordStartLists = wordLists.map((words) =>
+    words.map((word) => ` ${word}`),
   );
-  const substringScanners = wordLists.map((words) =>
-    createRowScanner(catalog, words),
-  );
+  const scanSubstrings = createUnionScanner(catalog, wordLists);
+  const scanWordStarts = createUnionScanner(catalog, wordStartLists);
 
-  const rankedRows = new Set(findRowsByCode(catalog, query));
+  const hasWordStarts = (row: number): boolean => {
+    const line = readLine(catalog.searchLines, row);
+    return wordStartLists.some((patterns) =>
+      patterns.every((pattern) => line.includes(pattern)),
+    );
+  };
+
+  const codeRows = findRowsByCode(catalog, query);
+  const rankedRows = new Set(codeRows);
   let startRow = 0;
   for (const endRow of catalog.tierEndRows) {
-    for (const scanners of [wordStartScanners, substringScanners]) {
-      if (rankedRows.size >= limit) break;
-      const rows = scanners.flatMap((scanRows) =>
-        scanRows(startRow, endRow, limit),
-      );
-      rows
-        .sort((first, second) => first - second)
-        .forEach((row) => rankedRows.add(row));
-    }
+    if (rankedRows.size >= limit) break;
+    // A scan finds the code rows again, so they do not reduce its limit.
+    const scanLimit = limit - rankedRows.size + codeRows.length;
+    const rows = scanSubstrings(startRow, endRow, scanLimit);
+    // Below the limit, `rows` is every match in the tier, and a second scan is not needed.
+    const wordStartRows =
+      rows.length < scanLimit
+        ? rows.filter(hasWordStarts)
+        : scanWordStarts(startRow, endRow, scanLimit);
+    [...wordStartRows, ...rows].forEach((row) => rankedRows.add(row));
     startRow = endRow;
   }
   return Array.from(rankedRows).slice(0, limit);
