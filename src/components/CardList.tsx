@@ -64,8 +64,7 @@ const CardList = <T,>({
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps='handled'
       tabIndex={0}
-      initialNumToRender={12}
-      windowSize={5}
+      windowSize={3}
     />
   );
 };

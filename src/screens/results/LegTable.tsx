@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from 'components/AppText';
@@ -12,13 +12,20 @@ import FigureColumns from 'screens/results/FigureColumns';
 import NoticeLine from 'screens/results/NoticeLine';
 import { SPACE } from 'theme/tokens';
 
+const INITIAL_LEG_COUNT = 20;
+
 interface Props {
   report: Report;
   isNarrow: boolean;
-  rowTestID?: string;
+  isImage: boolean;
 }
 
-const LegTable = ({ report, isNarrow, rowTestID }: Props): ReactElement => {
+const LegTable = ({ report, isNarrow, isImage }: Props): ReactElement => {
+  // The legs below the first screenful render in the background, so a long route opens at once.
+  const isComplete = useDeferredValue(true, isImage);
+  const legRows = isComplete
+    ? report.legRows
+    : report.legRows.slice(0, INITIAL_LEG_COUNT);
   const labels: LegCells = {
     distance: report.distanceUnit,
     trueCourse: 'TC',
@@ -38,7 +45,7 @@ const LegTable = ({ report, isNarrow, rowTestID }: Props): ReactElement => {
           accessible
           role='group'
           aria-label={describeLeg(row, report)}
-          testID={rowTestID}
+          testID={isImage ? undefined : 'leg-row'}
           style={styles.leg}
         >
           <View style={styles.title}>
@@ -77,7 +84,7 @@ const LegTable = ({ report, isNarrow, rowTestID }: Props): ReactElement => {
           <FigureColumns kind='header' cells={labels} />
         </View>
       )}
-      {report.legRows.map(renderLeg)}
+      {legRows.map(renderLeg)}
       <Divider />
       <View accessible style={styles.leg}>
         <AppText variant='label' color='ink'>

@@ -62,11 +62,7 @@ const ReportView = ({
           </Card>
         ))}
       </View>
-      <LegTable
-        report={report}
-        isNarrow={isNarrow}
-        rowTestID={isImage ? undefined : 'leg-row'}
-      />
+      <LegTable report={report} isNarrow={isNarrow} isImage={isImage} />
       {report.fuelSummaries.map((summary, index) => (
         <FuelBreakdown key={index} summary={summary} />
       ))}
