@@ -9,7 +9,7 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const findChromium = (): string => {
   const candidates = (process.env.PATH ?? '')
     .split(path.delimiter)
-    .flatMap((directory) =>
+    .flatMap((directory: string) =>
       EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
     );
   const executablePath =
