@@ -13,6 +13,15 @@ const isSamePosition = (
   Math.abs(first.lat - second.lat) <= TOLERANCE_DEG &&
   getAngleBetween(first.lon, second.lon) <= TOLERANCE_DEG;
 
+/** Returns the key of the latitude band of `point`, then those of the adjacent bands. */
+const listKeys = ({ name, lat }: WaypointFields): string[] => {
+  const band = Math.floor(lat / BAND_HEIGHT_DEG);
+  const normalizedName = name.normalize('NFKC').toLowerCase();
+  return [band, band - 1, band + 1].map(
+    (index) => `${index} ${normalizedName}`,
+  );
+};
+
 /**
  * Returns a function that finds the library waypoint, or earlier argument, with the same
  * name and position as its argument.
@@ -22,26 +31,23 @@ export const createDuplicateFinder = (
 ): ((point: WaypointFields) => WaypointFields | undefined) => {
   const pointsByKey = new Map<string, WaypointFields[]>();
 
-  const getKey = ({ name, lat }: WaypointFields, bandOffset: number): string =>
-    `${Math.floor(lat / BAND_HEIGHT_DEG) + bandOffset} ${name.toLowerCase()}`;
-
-  const indexPoint = (point: WaypointFields): void => {
-    const key = getKey(point, 0);
+  const indexPoint = (point: WaypointFields, key: string): void => {
     const points = pointsByKey.get(key);
     if (points) points.push(point);
     else pointsByKey.set(key, [point]);
   };
 
-  library.forEach(indexPoint);
+  library.forEach((point) => indexPoint(point, listKeys(point)[0]));
 
   return (point) => {
-    for (let bandOffset = -1; bandOffset <= 1; bandOffset++) {
+    const keys = listKeys(point);
+    for (const key of keys) {
       const original = pointsByKey
-        .get(getKey(point, bandOffset))
+        .get(key)
         ?.find((other) => isSamePosition(point, other));
       if (original) return original;
     }
-    indexPoint(point);
+    indexPoint(point, keys[0]);
     return undefined;
   };
 };

@@ -146,6 +146,15 @@ it.each(['<html><body/></html>', 'name,lat,lon'])(
   },
 );
 
+it('matches a duplicate name whatever its case, spaces or accent encoding', () => {
+  const library = [buildWaypoint('Zürich Süd', 50, 8)];
+  expect(
+    listDuplicates(
+      readBody(buildPlacemark('ZU\u0308RICH\u00a0Süd', '8,50'), { library }),
+    ),
+  ).toEqual([true]);
+});
+
 it('rejects a file over 5 MB', () => {
   expect(
     readFileContent(Buffer.alloc(5 * 1024 * 1024 + 1)).rejection.reason,
