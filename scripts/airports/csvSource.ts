@@ -15,7 +15,10 @@ export const readCsvAirports = (directory: string): DetailedAirport[] =>
       const bytes = readFileSync(path.join(directory, `${tableName}.csv`));
       const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
       return parse<Record<string, string>>(text, {
-        columns: true,
+        columns: (header: string[]) =>
+          header.map((name) => name.trim().toLowerCase()),
+        record_delimiter: ['\r\n', '\n', '\r'],
+        trim: true,
         skip_empty_lines: true,
         skip_records_with_empty_values: true,
       });
