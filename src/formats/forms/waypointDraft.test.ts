@@ -18,8 +18,8 @@ const enterMinutes = (axis, degreesText, minutesText) =>
     minutesText,
   );
 
-const typeKeystrokes = (axis, text) => {
-  let draft = decimalDraft;
+const typeKeystrokes = (axis, text, initialDraft = decimalDraft) => {
+  let draft = initialDraft;
   for (let length = 0; length <= text.length; length++)
     draft = editCoordinate(draft, axis, 'degreesText', text.slice(0, length));
   return draft;
@@ -115,8 +115,20 @@ it.each([
 
 it('reads a pair typed key by key only once it is complete', () => {
   expect(
-    validateWaypointDraft(typeKeystrokes('lat', '37.5, -122.25')).fields,
+    validateWaypointDraft(
+      typeKeystrokes(
+        'lat',
+        '37.5, -122.25',
+        createWaypointDraft({ name: 'Mast' }),
+      ),
+    ).fields,
   ).toMatchObject({ lat: 37.5, lon: -122.25 });
+});
+
+it('never replaces the other coordinate because of a typing error', () => {
+  expect(validateWaypointDraft(typeKeystrokes('lon', '8.5,1')).errors).toEqual({
+    lon: expect.any(String),
+  });
 });
 
 it('reads a decimal comma as one number, not a pair', () => {

@@ -116,7 +116,12 @@ export const finishCoordinate = (
   draft: WaypointDraft,
   axis: Axis,
 ): WaypointDraft => {
-  const distributed = distributePair(draft, axis, draft[axis].degreesText);
+  // A typing error such as `8.5,1` must not replace the other coordinate.
+  const isOtherAxisEmpty =
+    draft[axis === 'lat' ? 'lon' : 'lat'].degreesText === '';
+  const distributed = isOtherAxisEmpty
+    ? distributePair(draft, axis, draft[axis].degreesText)
+    : draft;
   const coordinate = distributed[axis];
   return {
     ...distributed,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Button from 'components/Button';
 import ScrollBody from 'components/ScrollBody';
@@ -74,11 +74,7 @@ const ResultsScreen = ({
 
 const useStyles = defineStyles((palette) => ({
   captureLayer: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    left: 0,
+    ...StyleSheet.absoluteFill,
     overflow: 'hidden',
   },
   image: {
