@@ -4,7 +4,7 @@ import type { AppServices } from 'services/appServices';
 import type { BillingService, StoreEntitlement } from 'services/billing';
 import type { Product } from 'types/product';
 
-const STORAGE_KEY = 'test-store/entitlement';
+const PURCHASE_RECORD_KEY = 'test-store/entitlement';
 const LATENCY_MS = 300;
 
 const PRODUCTS: Product[] = [
@@ -37,7 +37,7 @@ export const createLocalBilling = (
 
   const fetchEntitlement = async (): Promise<StoreEntitlement> => {
     await simulateRequest();
-    const storedText = await storage.getItem(STORAGE_KEY);
+    const storedText = await storage.getItem(PURCHASE_RECORD_KEY);
     const entitlement: StoreEntitlement = storedText
       ? JSON.parse(storedText)
       : { state: 'free' };
@@ -61,7 +61,7 @@ export const createLocalBilling = (
               state: 'subscribed',
               expiresAt: addMonths(getCurrentDate(), 1).toISOString(),
             };
-      await storage.setItem(STORAGE_KEY, JSON.stringify(entitlement));
+      await storage.setItem(PURCHASE_RECORD_KEY, JSON.stringify(entitlement));
       return {
         status: 'purchased',
         productId,

@@ -15,7 +15,7 @@ interface IconSpec {
   cornerPercent?: number;
 }
 
-const ICONS: IconSpec[] = [
+const ICON_SPECS: IconSpec[] = [
   { fileName: 'icon.png', sizePx: 1024, logoPercent: 64, cornerPercent: 0 },
   // Android may mask everything outside the central 61% circle.
   { fileName: 'adaptive-icon.png', sizePx: 1024, logoPercent: 44 },
@@ -30,7 +30,7 @@ const ICONS: IconSpec[] = [
 
 const logoSvg = readFileSync(path.join(ASSET_DIRECTORY, 'logo.svg'), 'utf8');
 
-for (const { fileName, sizePx, logoPercent, cornerPercent } of ICONS) {
+for (const { fileName, sizePx, logoPercent, cornerPercent } of ICON_SPECS) {
   const offset = (100 - logoPercent) / 2;
   const background =
     cornerPercent === undefined

@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from 'react';
 
 import EmptyNotice from 'components/EmptyNotice';
-import Page from 'components/Page';
+import PageFrame from 'components/PageFrame';
 import ScrollBody from 'components/ScrollBody';
 
 interface Props {
@@ -23,7 +23,7 @@ class CrashRecovery extends Component<Props, State> {
   render(): ReactNode {
     if (!this.state.hasCrashed) return this.props.children;
     return (
-      <Page title='Legwork'>
+      <PageFrame title='Legwork'>
         <ScrollBody>
           <EmptyNotice
             icon='construct-outline'
@@ -36,7 +36,7 @@ class CrashRecovery extends Component<Props, State> {
             }}
           />
         </ScrollBody>
-      </Page>
+      </PageFrame>
     );
   }
 }

@@ -9,8 +9,8 @@ export const MAX_NOTES_LENGTH = 500;
 export const MAX_AIRCRAFT_NAME_LENGTH = 40;
 export const MAX_REGISTRATION_LENGTH = 20;
 
-export const MIN_QUERY_LENGTH = 2;
-export const MAX_QUERY_LENGTH = 200;
+export const MIN_SEARCH_CHARACTERS = 2;
+export const MAX_SEARCH_CHARACTERS = 200;
 export const MAX_SEARCH_RESULTS = 50;
 
 export const MAX_IMPORT_BYTES = 5 * 1024 * 1024;

@@ -1,7 +1,7 @@
-export const toRadians = (angleDeg: number): number =>
+export const convertToRadians = (angleDeg: number): number =>
   (angleDeg * Math.PI) / 180;
 
-export const toDegrees = (angleRad: number): number =>
+export const convertToDegrees = (angleRad: number): number =>
   (angleRad * 180) / Math.PI;
 
 /** Wraps `angleDeg` to [0, 360). */

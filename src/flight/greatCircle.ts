@@ -1,4 +1,8 @@
-import { normalizeDegrees, toDegrees, toRadians } from 'flight/angles';
+import {
+  normalizeDegrees,
+  convertToDegrees,
+  convertToRadians,
+} from 'flight/angles';
 import type { Position } from 'types/position';
 
 const EARTH_RADIUS_NM = 3440.065;
@@ -14,10 +18,10 @@ export type MissingCourseReason = 'zeroLength' | 'fromPole' | 'antipodal';
 /** Haversine distance (Williams, Aviation Formulary, "Distance between points"). */
 export const computeDistanceNm = (from: Position, to: Position): number => {
   const haversine =
-    Math.sin(toRadians(to.lat - from.lat) / 2) ** 2 +
-    Math.cos(toRadians(from.lat)) *
-      Math.cos(toRadians(to.lat)) *
-      Math.sin(toRadians(to.lon - from.lon) / 2) ** 2;
+    Math.sin(convertToRadians(to.lat - from.lat) / 2) ** 2 +
+    Math.cos(convertToRadians(from.lat)) *
+      Math.cos(convertToRadians(to.lat)) *
+      Math.sin(convertToRadians(to.lon - from.lon) / 2) ** 2;
   return 2 * EARTH_RADIUS_NM * Math.asin(Math.sqrt(Math.min(1, haversine)));
 };
 
@@ -26,14 +30,14 @@ export const computeInitialCourseDeg = (
   from: Position,
   to: Position,
 ): number => {
-  const fromLatRad = toRadians(from.lat);
-  const toLatRad = toRadians(to.lat);
-  const deltaLonRad = toRadians(to.lon - from.lon);
+  const fromLatRad = convertToRadians(from.lat);
+  const toLatRad = convertToRadians(to.lat);
+  const deltaLonRad = convertToRadians(to.lon - from.lon);
   const east = Math.sin(deltaLonRad) * Math.cos(toLatRad);
   const north =
     Math.cos(fromLatRad) * Math.sin(toLatRad) -
     Math.sin(fromLatRad) * Math.cos(toLatRad) * Math.cos(deltaLonRad);
-  return normalizeDegrees(toDegrees(Math.atan2(east, north)));
+  return normalizeDegrees(convertToDegrees(Math.atan2(east, north)));
 };
 
 export const computeFinalCourseDeg = (from: Position, to: Position): number =>

@@ -13,7 +13,7 @@ import type { TabParams } from 'types/navigation';
 
 const TAB_BAR_HEIGHT = 58;
 
-const TABS: {
+const TAB_DEFINITIONS: {
   name: keyof TabParams;
   component: ComponentType;
   icon: IconName;
@@ -61,7 +61,7 @@ const BottomTabs = (): ReactElement => {
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >
-      {TABS.map(({ name, component, icon, activeIcon }) => (
+      {TAB_DEFINITIONS.map(({ name, component, icon, activeIcon }) => (
         <Tab.Screen
           key={name}
           name={name}

@@ -18,7 +18,7 @@ export interface SkippedItem {
   reason: string;
 }
 
-export interface ImportedRoute {
+export interface RouteCandidate {
   name: string;
   points: ImportedPoint[];
   /** Why the route cannot be saved. Its points can still become waypoints. */
@@ -29,6 +29,6 @@ export interface ImportDocument {
   format: ImportFormat;
   points: ImportedPoint[];
   skipped: SkippedItem[];
-  routes: ImportedRoute[];
+  routes: RouteCandidate[];
   hasNetworkLink: boolean;
 }

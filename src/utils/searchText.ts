@@ -23,13 +23,13 @@ const DIGRAPHS: Record<string, string> = {
 
 const NON_ASCII = /[\u0080-\uffff]/;
 const APOSTROPHES = /['`´‘’ʻʼ]/g;
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
-const SEPARATORS = /[^a-z0-9\u00c0-\u1fff\u2070-\u2fff\u3040-\ufdff]+/g;
+const ACCENT_PATTERN = /[\u0300-\u036f]/g;
+const NON_WORD_PATTERN = /[^a-z0-9\u00c0-\u1fff\u2070-\u2fff\u3040-\ufdff]+/g;
 
 const removeAccents = (text: string): string =>
   text
     .normalize('NFD')
-    .replace(COMBINING_MARKS, '')
+    .replace(ACCENT_PATTERN, '')
     .replace(/[\u00df-\u0259]/g, (letter) => BASE_LETTERS[letter] ?? letter);
 
 /** Reduces `text` to lower-case words with no accents or punctuation, one space apart. */
@@ -38,7 +38,7 @@ export const foldText = (text: string): string => {
   const unaccented = NON_ASCII.test(lowerCase)
     ? removeAccents(lowerCase)
     : lowerCase;
-  return unaccented.replace(SEPARATORS, ' ').trim();
+  return unaccented.replace(NON_WORD_PATTERN, ' ').trim();
 };
 
 /** Returns the folded `text`, then its digraph spelling (ö as oe) if that differs. */

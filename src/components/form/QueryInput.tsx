@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import InputBox from 'components/form/InputBox';
 import IconAction from 'components/IconAction';
-import { MAX_QUERY_LENGTH } from 'constants/limits';
+import { MAX_SEARCH_CHARACTERS } from 'constants/limits';
 
 interface Props {
   label: string;
@@ -25,7 +25,7 @@ const QueryInput = ({
     icon='search-outline'
     value={query}
     onChangeText={onChange}
-    maxLength={MAX_QUERY_LENGTH}
+    maxLength={MAX_SEARCH_CHARACTERS}
     autoFocus={isAutoFocused}
     autoCapitalize='none'
     enterKeyHint='search'

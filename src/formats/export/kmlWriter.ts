@@ -6,7 +6,7 @@ import { convertTextToHtml } from 'formats/xml/htmlText';
 import {
   buildElement,
   renderXmlDocument,
-  type Content,
+  type MarkupContent,
   type Markup,
 } from 'formats/xml/markup';
 import type { Position } from 'types/position';
@@ -37,7 +37,7 @@ const buildPlacemark = (point: WaypointFields): Markup =>
     buildElement('Point', buildCoordinates([point])),
   ]);
 
-const renderKml = (name: string, content: Content): string =>
+const renderKml = (name: string, content: MarkupContent): string =>
   renderXmlDocument(
     buildElement(
       'kml',

@@ -7,7 +7,7 @@ import type { XmlNode } from 'formats/xml/xmlTree';
 import type {
   ImportDocument,
   ImportedPoint,
-  ImportedRoute,
+  RouteCandidate,
 } from 'types/importDocument';
 import { positionSchema, type Position } from 'types/position';
 import { createFailure, createSuccess, type Outcome } from 'utils/outcome';
@@ -90,7 +90,7 @@ export const appendPoint = (
 
 /** A route with an unreadable point is refused, never saved without it. */
 export const appendRoutePoint = (
-  route: ImportedRoute,
+  route: RouteCandidate,
   point: ImportedPoint | undefined,
 ): void => {
   if (point) route.points.push(point);

@@ -2,14 +2,14 @@ import { MAX_ROUTE_POINTS, ROUTE_LIMIT_MESSAGE } from 'constants/limits';
 import { computeDistanceNm } from 'flight/greatCircle';
 import { snapshotAirport } from 'flight/points';
 import type { Airport } from 'types/airport';
-import type { ImportedRoute } from 'types/importDocument';
+import type { RouteCandidate } from 'types/importDocument';
 
 // Databases differ on an airport's reference point.
 const AIRPORT_TOLERANCE_NM = 1;
 
 /** Names `route`, checks its length, and links the points that are known airports. */
 export const finalizeRoute = (
-  route: ImportedRoute,
+  route: RouteCandidate,
   routeIndex: number,
   findAirports: (code: string) => Airport[],
 ): void => {

@@ -9,12 +9,13 @@ export interface Markup {
   source: string;
 }
 
-export type Content = string | Markup | undefined | false | Content[];
+export type MarkupContent =
+  string | Markup | undefined | false | MarkupContent[];
 
 export const escapeText = (text: string): string =>
   escapeUTF8(text.replace(INVALID_XML_CHARACTERS, ''));
 
-const renderContent = (content: Content): string => {
+const renderContent = (content: MarkupContent): string => {
   if (!content) return '';
   if (Array.isArray(content))
     return content.map(renderContent).filter(Boolean).join('\n');
@@ -24,7 +25,7 @@ const renderContent = (content: Content): string => {
 /** Builds an element, escaping every string in `content` and `attributes`. */
 export const buildElement = (
   name: string,
-  content: Content,
+  content: MarkupContent,
   attributes: Record<string, string> = {},
 ): Markup => {
   const attributeText = Object.entries(attributes)

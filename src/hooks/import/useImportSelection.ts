@@ -7,11 +7,11 @@ import { useAppDispatch } from 'store/typedHooks';
 import type {
   ImportDocument,
   ImportedPoint,
-  ImportedRoute,
+  RouteCandidate,
 } from 'types/importDocument';
 import { toggleMember } from 'utils/collections';
 
-export type SelectableItem = ImportedPoint | ImportedRoute;
+export type SelectableItem = ImportedPoint | RouteCandidate;
 
 interface ImportSelectionModel {
   selection: ReadonlySet<unknown>;

@@ -1,6 +1,6 @@
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 
-import { MIN_QUERY_LENGTH } from 'constants/limits';
+import { MIN_SEARCH_CHARACTERS } from 'constants/limits';
 import { snapshotAirport, snapshotWaypoint } from 'flight/points';
 import { useAirportCatalog } from 'hooks/common/useAirportCatalog';
 import { useStackNavigation } from 'hooks/common/useStackNavigation';
@@ -33,7 +33,7 @@ export const usePointPickerScreen = (target: PointTarget): PointPickerModel => {
 
   return {
     query,
-    isQueryTooShort: deferredQuery.trim().length < MIN_QUERY_LENGTH,
+    isQueryTooShort: deferredQuery.trim().length < MIN_SEARCH_CHARACTERS,
     airportMatches: useMemo(
       () => catalog?.searchAirports(deferredQuery),
       [catalog, deferredQuery],

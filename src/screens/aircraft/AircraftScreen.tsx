@@ -4,7 +4,7 @@ import AppText from 'components/AppText';
 import Button from 'components/Button';
 import CardList from 'components/CardList';
 import EmptyNotice from 'components/EmptyNotice';
-import Page from 'components/Page';
+import PageFrame from 'components/PageFrame';
 import RecordTile from 'components/RecordTile';
 import type { TagProps } from 'components/Tag';
 import { PRESET_VARIANTS } from 'constants/presets';
@@ -29,7 +29,7 @@ const listTags = (
 const AircraftScreen = (): ReactElement => {
   const { profiles, selectedId, openEditor, openMenu } = useAircraftScreen();
   return (
-    <Page
+    <PageFrame
       isTab
       title='Aircraft'
       footer={<Button label='Add aircraft' onPress={openEditor} />}
@@ -64,7 +64,7 @@ const AircraftScreen = (): ReactElement => {
           />
         }
       />
-    </Page>
+    </PageFrame>
   );
 };
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import Page, { type PageProps } from 'components/Page';
+import PageFrame, { type PageFrameProps } from 'components/PageFrame';
 import { useStackNavigation } from 'hooks/common/useStackNavigation';
 
-type Props = Omit<PageProps, 'onBack' | 'isTab'>;
+type Props = Omit<PageFrameProps, 'onBack' | 'isTab'>;
 
 const StackPage = (props: Props): ReactElement => (
-  <Page {...props} onBack={useStackNavigation().goBack} />
+  <PageFrame {...props} onBack={useStackNavigation().goBack} />
 );
 
 export default StackPage;

@@ -5,7 +5,7 @@ import AppText from 'components/AppText';
 import Button from 'components/Button';
 import ItemGroup from 'components/ItemGroup';
 import ListItem from 'components/ListItem';
-import Page from 'components/Page';
+import PageFrame from 'components/PageFrame';
 import ScrollBody from 'components/ScrollBody';
 import { DISCLAIMER } from 'constants/legal';
 import { useSettings } from 'hooks/common/useSettings';
@@ -22,7 +22,7 @@ const DisclaimerScreen = (): ReactElement => {
   };
 
   return (
-    <Page
+    <PageFrame
       title='Legwork'
       footer={<Button label='I understand' onPress={handleAccept} />}
     >
@@ -46,7 +46,7 @@ const DisclaimerScreen = (): ReactElement => {
           ))}
         </ItemGroup>
       </ScrollBody>
-    </Page>
+    </PageFrame>
   );
 };
 

@@ -5,7 +5,7 @@ import Button from 'components/Button';
 import ButtonGroup from 'components/ButtonGroup';
 import EmptyNotice from 'components/EmptyNotice';
 import IconAction from 'components/IconAction';
-import Page from 'components/Page';
+import PageFrame from 'components/PageFrame';
 import WrapRow from 'components/WrapRow';
 import { getSnapshotStatus } from 'flight/points';
 import { useStackNavigation } from 'hooks/common/useStackNavigation';
@@ -86,7 +86,7 @@ const PlanScreen = (): ReactElement => {
   );
 
   return (
-    <Page
+    <PageFrame
       isTab
       title='Plan'
       actions={
@@ -120,7 +120,7 @@ const PlanScreen = (): ReactElement => {
         header={header}
         footer={footer}
       />
-    </Page>
+    </PageFrame>
   );
 };
 

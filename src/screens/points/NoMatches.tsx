@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import EmptyNotice from 'components/EmptyNotice';
-import { MIN_QUERY_LENGTH } from 'constants/limits';
+import { MIN_SEARCH_CHARACTERS } from 'constants/limits';
 import type { PointPickerModel } from 'hooks/points/usePointPickerScreen';
 import CatalogStatus from 'screens/common/CatalogStatus';
 
@@ -28,7 +28,7 @@ const NoMatches = ({ picker, isAirportTab }: Props): ReactElement => {
       <EmptyNotice
         icon='search-outline'
         title='Search airports'
-        caption={`Type at least ${MIN_QUERY_LENGTH} characters of a code, name or town.`}
+        caption={`Type at least ${MIN_SEARCH_CHARACTERS} characters of a code, name or town.`}
       />
     );
   }

@@ -15,7 +15,7 @@ import type { Airport } from 'types/airport';
 import type { StackScreenProps } from 'types/navigation';
 import type { Waypoint } from 'types/waypoint';
 
-const TABS = ['Airports', 'My Waypoints'] as const;
+const POINT_SOURCES = ['Airports', 'My Waypoints'] as const;
 
 const PointPickerScreen = ({
   route: {
@@ -23,7 +23,7 @@ const PointPickerScreen = ({
   },
 }: StackScreenProps<'PointPicker'>): ReactElement => {
   const picker = usePointPickerScreen(target);
-  const [tab, setTab] = useState<(typeof TABS)[number]>('Airports');
+  const [tab, setTab] = useState<(typeof POINT_SOURCES)[number]>('Airports');
   const isAirportTab = tab === 'Airports';
 
   return (
@@ -65,7 +65,7 @@ const PointPickerScreen = ({
             <SegmentPicker
               isTabList
               label='Source of points'
-              options={TABS}
+              options={POINT_SOURCES}
               value={tab}
               onChange={setTab}
             />

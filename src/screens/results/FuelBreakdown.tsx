@@ -22,7 +22,7 @@ const FuelBreakdown = ({ summary }: Props): ReactElement => {
     availableFuel,
     sumBy(lines, ({ amount }) => amount),
   );
-  const toPercent = (amount: number): `${number}%` =>
+  const convertToPercent = (amount: number): `${number}%` =>
     `${barFuel > 0 ? (100 * amount) / barFuel : 0}%`;
   const isShort =
     summary.availableText !== undefined && summary.spareText === undefined;
@@ -42,13 +42,18 @@ const FuelBreakdown = ({ summary }: Props): ReactElement => {
               key={kind}
               style={[
                 styles.segment,
-                { width: toPercent(amount), backgroundColor: palette[kind] },
+                {
+                  width: convertToPercent(amount),
+                  backgroundColor: palette[kind],
+                },
               ]}
             />
           ))}
         </View>
         {isShort && (
-          <View style={[styles.limit, { left: toPercent(availableFuel) }]} />
+          <View
+            style={[styles.limit, { left: convertToPercent(availableFuel) }]}
+          />
         )}
       </View>
       {lines.map(({ kind, label, text }) => (

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import Icon from 'components/Icon';
 import ItemGroup from 'components/ItemGroup';
 import ListItem, { type ListItemProps } from 'components/ListItem';
-import Page from 'components/Page';
+import PageFrame from 'components/PageFrame';
 import ScrollBody from 'components/ScrollBody';
 import Spinner from 'components/Spinner';
 import { AIRPORT_CREDITS, MAGNETIC_MODEL_CREDIT } from 'constants/legal';
@@ -100,7 +100,7 @@ const SettingsScreen = (): ReactElement => {
   ];
 
   return (
-    <Page isTab title='Settings'>
+    <PageFrame isTab title='Settings'>
       <ScrollBody>
         <StorageNotices />
         <ItemGroup title='Preferences'>
@@ -142,7 +142,7 @@ const SettingsScreen = (): ReactElement => {
           </ItemGroup>
         ))}
       </ScrollBody>
-    </Page>
+    </PageFrame>
   );
 };
 

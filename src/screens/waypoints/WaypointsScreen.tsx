@@ -6,7 +6,7 @@ import ButtonGroup from 'components/ButtonGroup';
 import CardList from 'components/CardList';
 import EmptyNotice from 'components/EmptyNotice';
 import QueryInput from 'components/form/QueryInput';
-import Page from 'components/Page';
+import PageFrame from 'components/PageFrame';
 import WrapRow from 'components/WrapRow';
 import { useFilePicker } from 'hooks/common/useFilePicker';
 import { useStackNavigation } from 'hooks/common/useStackNavigation';
@@ -71,7 +71,7 @@ const WaypointsScreen = (): ReactElement => {
   );
 
   return (
-    <Page isTab title='Waypoints' actions={actions} footer={footer}>
+    <PageFrame isTab title='Waypoints' actions={actions} footer={footer}>
       <CardList
         items={matches}
         getKey={({ id }) => id}
@@ -126,7 +126,7 @@ const WaypointsScreen = (): ReactElement => {
           )
         }
       />
-    </Page>
+    </PageFrame>
   );
 };
 

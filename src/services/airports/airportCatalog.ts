@@ -1,4 +1,4 @@
-import { MAX_SEARCH_RESULTS, MIN_QUERY_LENGTH } from 'constants/limits';
+import { MAX_SEARCH_RESULTS, MIN_SEARCH_CHARACTERS } from 'constants/limits';
 import { findNearestRow } from 'services/airports/kdTree';
 import { readLine } from 'services/airports/lineTable';
 import type {
@@ -38,7 +38,7 @@ export const createAirportCatalog = (
   return {
     searchAirports: (query) => {
       const rows =
-        query.trim().length < MIN_QUERY_LENGTH
+        query.trim().length < MIN_SEARCH_CHARACTERS
           ? []
           : findRowsByQuery(packed, query, MAX_SEARCH_RESULTS + 1);
       return {

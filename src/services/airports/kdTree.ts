@@ -1,4 +1,4 @@
-import { toRadians } from 'flight/angles';
+import { convertToRadians } from 'flight/angles';
 import { packIntegers, readInteger } from 'services/airports/integerArray';
 import { readPosition } from 'services/airports/positionTable';
 import type { Position } from 'types/position';
@@ -8,9 +8,9 @@ import type { Position } from 'types/position';
 const ROW_WIDTH = 4;
 const AXIS_COUNT = 3;
 
-const toUnitVector = ({ lat, lon }: Position): number[] => {
-  const latRad = toRadians(lat);
-  const lonRad = toRadians(lon);
+const convertToUnitVector = ({ lat, lon }: Position): number[] => {
+  const latRad = convertToRadians(lat);
+  const lonRad = convertToRadians(lon);
   return [
     Math.cos(latRad) * Math.cos(lonRad),
     Math.cos(latRad) * Math.sin(lonRad),
@@ -20,7 +20,7 @@ const toUnitVector = ({ lat, lon }: Position): number[] => {
 
 export const buildKdTree = (positions: string, rowCount: number): string => {
   const vectors = Array.from({ length: rowCount }, (_, row) =>
-    toUnitVector(readPosition(positions, row)),
+    convertToUnitVector(readPosition(positions, row)),
   );
 
   const arrangeRows = (rows: number[], axis: number): number[] => {
@@ -43,7 +43,7 @@ export const findNearestRow = (
   positions: string,
   position: Position,
 ): number => {
-  const target = toUnitVector(position);
+  const target = convertToUnitVector(position);
   // The distance along each axis from the target to the bounding box being visited.
   const boxOffsets = [0, 0, 0];
   let nearestRow = 0;
@@ -53,7 +53,7 @@ export const findNearestRow = (
     if (start >= end) return;
     const middle = Math.floor((start + end) / 2);
     const row = readInteger(kdTree, ROW_WIDTH, middle);
-    const vector = toUnitVector(readPosition(positions, row));
+    const vector = convertToUnitVector(readPosition(positions, row));
     const distance = Math.hypot(
       target[0] - vector[0],
       target[1] - vector[1],

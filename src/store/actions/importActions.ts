@@ -13,7 +13,7 @@ import type { WriteThunk } from 'store/thunkTypes';
 import type {
   ImportDocument,
   ImportedPoint,
-  ImportedRoute,
+  RouteCandidate,
 } from 'types/importDocument';
 import type { PointSnapshot } from 'types/routePoint';
 import type { Waypoint, WaypointFields } from 'types/waypoint';
@@ -39,7 +39,7 @@ export const importSelection =
   (
     document: ImportDocument,
     points: ImportedPoint[],
-    routes: ImportedRoute[],
+    routes: RouteCandidate[],
   ): WriteThunk =>
   async (dispatch, getState, { getCurrentDate, createId }) => {
     if (points.length > MAX_WAYPOINTS)

@@ -8,7 +8,7 @@ import WrapRow from 'components/WrapRow';
 import { defineStyles } from 'theme/paletteContext';
 import { SIZES, SPACE } from 'theme/tokens';
 
-export interface PageProps {
+export interface PageFrameProps {
   title: string;
   /** Controls at the end of the title bar. */
   actions?: ReactNode;
@@ -20,14 +20,14 @@ export interface PageProps {
   onBack?: () => void;
 }
 
-const Page = ({
+const PageFrame = ({
   title,
   actions,
   footer,
   isTab = false,
   children,
   onBack,
-}: PageProps): ReactElement => {
+}: PageFrameProps): ReactElement => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
@@ -102,4 +102,4 @@ const useStyles = defineStyles((palette) => ({
   },
 }));
 
-export default Page;
+export default PageFrame;
