@@ -41,6 +41,13 @@ const rows = airports.map((airport) => {
   };
 });
 
+const compareKeys = (firstKey, secondKey) => {
+  const index = firstKey.findIndex(
+    (value, keyIndex) => value !== secondKey[keyIndex],
+  );
+  return firstKey[index] < secondKey[index] ? -1 : 1;
+};
+
 const searchPlainly = (query) => {
   const code = foldText(query);
   if (query.trim().length < 2 || code === '') return [];
@@ -49,18 +56,27 @@ const searchPlainly = (query) => {
     wordLists.some((words) =>
       words.every((word) => text.includes(prefix + word)),
     );
-  const getRank = ({ airport, codes, text }) => {
+  const getSortKey = ({ airport, codes, text }) => {
     const tier = TIERS[airport.type];
-    if (codes[0] === code) return `0 ${tier}`;
-    return codes.includes(code)
-      ? `1 ${tier}`
-      : `2 ${tier} ${hasWords(text, ' ') ? 0 : 1}`;
+    const hasCode = codes.includes(code);
+    const runwayFt =
+      tier < 2
+        ? Math.max(0, ...airport.runways.map(({ lengthFt = 0 }) => lengthFt))
+        : 0;
+    return [
+      codes[0] !== code,
+      !hasCode,
+      tier,
+      !hasCode && !hasWords(text, ' '),
+      -runwayFt,
+      airport.ident,
+    ];
   };
   return rows
     .filter(({ text }) => hasWords(text, ''))
-    .map((row) => `${getRank(row)}|${row.airport.ident}`)
-    .sort()
-    .map((key) => key.split('|')[1]);
+    .map(getSortKey)
+    .sort(compareKeys)
+    .map((key) => key.at(-1));
 };
 
 const createPicker = (items) =>

@@ -11,7 +11,7 @@ import {
   encodeFacilityLine,
   encodeSearchLine,
 } from 'services/airports/rowCodec';
-import type { Airport, AirportType, DetailedAirport } from 'types/airport';
+import type { AirportType, DetailedAirport } from 'types/airport';
 
 const TIER_COUNT = 5;
 const TIERS: Record<AirportType, number> = {
@@ -24,8 +24,18 @@ const TIERS: Record<AirportType, number> = {
   closed: 4,
 };
 
-const compareRank = (first: Airport, second: Airport): number =>
+/**
+ * Among large and medium airports, the longest runway stands for importance. The rest stay in
+ * ident order, which keeps a country's words in few blocks of the index.
+ */
+const getImportance = ({ type, runways }: DetailedAirport): number =>
+  TIERS[type] <= TIERS.medium_airport
+    ? Math.max(0, ...runways.map(({ lengthFt = 0 }) => lengthFt))
+    : 0;
+
+const compareRank = (first: DetailedAirport, second: DetailedAirport): number =>
   TIERS[first.type] - TIERS[second.type] ||
+  getImportance(second) - getImportance(first) ||
   (first.ident < second.ident ? -1 : 1);
 
 export interface PackedAirports {

@@ -9,7 +9,7 @@ it.each([
   'KSFO',
   ' ksfo ',
   'sfo',
-  'francisco san international',
+  'francisco san',
   'San-Francisco International',
 ])('finds San Francisco first for %j', (query) => {
   expect(searchIdents(query)[0]).toBe('KSFO');
