@@ -43,16 +43,21 @@ const normalizeText = (text: string): string =>
     .replace(/\s+/g, ' ')
     .trim();
 
-/** Separates a sign or hemisphere letter from the rest of `text`. */
+const separateCompactParts = (text: string, axis: Axis): string =>
+  COMPACT_PARTS[axis].exec(text)?.slice(1).filter(Boolean).join(' ') ?? text;
+
+/**
+ * Separates a sign or hemisphere letter from the rest of `text`. Only a letter marks compact
+ * notation, so the remainder of `00054W` is `000 54`, which has the same value without it.
+ */
 export const extractHemisphere = (
   text: string,
   axis: Axis,
 ): Outcome<{ hemisphere?: Hemisphere; remainder: string }> => {
-  const [, prefix, sign, remainder, suffix] = MARKERS.exec(
-    normalizeText(text),
-  )!;
+  const [, prefix, sign, digits, suffix] = MARKERS.exec(normalizeText(text))!;
   const [positive, negative] = HEMISPHERES[axis];
   const letters = prefix + suffix;
+  const remainder = letters ? separateCompactParts(digits, axis) : digits;
   const letterHemisphere = HEMISPHERES[axis].find(
     (hemisphere) => hemisphere === letters,
   );
@@ -81,10 +86,7 @@ export const parseCoordinate = (
   if (!marked.isOk) return marked;
 
   const { hemisphere, remainder } = marked.value;
-  const hasLetter = /[NSEW]/i.test(text);
-  const match =
-    (hasLetter && COMPACT_PARTS[axis].exec(remainder)) ||
-    SEPARATED_PARTS.exec(remainder);
+  const match = SEPARATED_PARTS.exec(remainder);
   if (!match) return createFailure('Enter a number, such as 37.5');
 
   const parts: number[] = [];

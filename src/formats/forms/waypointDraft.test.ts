@@ -71,6 +71,18 @@ it.each(['60', '-5', '', 'abc'])('refuses the minutes %j', (minutesText) => {
   ).toEqual({ lat: expect.any(String) });
 });
 
+it.each([
+  ['lon', '00054W', -0.9],
+  ['lat', '0030N', 0.5],
+  ['lat', 'S373036', -37.51],
+])('saves the compact %s %s as %d', (axis, text, expectedDeg) => {
+  const draft = finishCoordinate(typeKeystrokes(axis, text), axis);
+  expect(validateWaypointDraft(draft).fields?.[axis]).toBeCloseTo(
+    expectedDeg,
+    8,
+  );
+});
+
 it('refuses a latitude of 95', () => {
   expect(validateWaypointDraft(typeKeystrokes('lat', '95')).errors).toEqual({
     lat: 'Latitude must be between −90 and 90',
