@@ -98,6 +98,23 @@ test('several waypoints found by search are deleted at once', async ({
   await expect(app.getText('8 waypoints')).toBeVisible();
 });
 
+test('a selection stays ticked and counted after a restore', async ({
+  app,
+  page,
+}) => {
+  await app.launch({ waypoints: buildWaypoints(2) });
+  await app.openTab('Waypoints');
+  await app.press('Select', 'Select all');
+  await app.openTab('Settings');
+  const backup = await app.download('Back up');
+  await app.pickFile('Restore from backup', backup.name, backup.content);
+  await app.press('Restore');
+  await app.openTab('Waypoints');
+
+  await expect(app.getButton('Delete 2')).toBeVisible();
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(2);
+});
+
 for (const format of ['KML', 'GPX']) {
   test(`waypoints exported as ${format} import again`, async ({ app }) => {
     await app.launch({

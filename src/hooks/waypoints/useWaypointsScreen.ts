@@ -17,7 +17,7 @@ interface WaypointsModel {
   /** Present in selection mode. */
   selection?: ReadonlySet<Waypoint>;
   setQuery: (query: string) => void;
-  setSelection: (selection: ReadonlySet<Waypoint> | undefined) => void;
+  setSelection: (waypoints: Waypoint[] | undefined) => void;
   toggleWaypoint: (waypoint: Waypoint) => void;
   openEditor: (waypoint?: Waypoint) => void;
   confirmDeletion: (waypoints: Waypoint[]) => void;
@@ -28,7 +28,8 @@ export const useWaypointsScreen = (): WaypointsModel => {
   const navigation = useStackNavigation();
   const showOverlay = useOverlay();
   const [query, setQuery] = useState('');
-  const [selection, setSelection] = useState<ReadonlySet<Waypoint>>();
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>();
+  const library = useAppSelector(({ waypoints }) => waypoints);
 
   const confirmDeletion = useCallback(
     (waypoints: Waypoint[]) => {
@@ -45,7 +46,7 @@ export const useWaypointsScreen = (): WaypointsModel => {
         onConfirm: async () => {
           const outcome = await dispatch(removeFromLibrary(waypoints));
           showOutcome(outcome, `Deleted ${subject}`);
-          if (outcome.isOk) setSelection(undefined);
+          if (outcome.isOk) setSelectedIds(undefined);
         },
       });
     },
@@ -54,14 +55,18 @@ export const useWaypointsScreen = (): WaypointsModel => {
 
   return {
     query,
-    totalCount: useAppSelector(({ waypoints }) => waypoints.length),
+    totalCount: library.length,
     matches: useWaypointMatches(useDeferredValue(query)),
-    selection,
+    selection:
+      selectedIds && new Set(library.filter(({ id }) => selectedIds.has(id))),
     setQuery,
-    setSelection,
+    setSelection: (waypoints) =>
+      setSelectedIds(waypoints && new Set(waypoints.map(({ id }) => id))),
     toggleWaypoint: useCallback(
       (waypoint) =>
-        setSelection((current) => current && toggleMember(current, waypoint)),
+        setSelectedIds(
+          (current) => current && toggleMember(current, waypoint.id),
+        ),
       [],
     ),
     openEditor: useCallback(

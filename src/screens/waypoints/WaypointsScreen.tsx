@@ -50,7 +50,7 @@ const WaypointsScreen = (): ReactElement => {
         <Button
           label='Select'
           variant='plain'
-          onPress={() => setSelection(new Set())}
+          onPress={() => setSelection([])}
         />
       </>
     )
@@ -102,8 +102,8 @@ const WaypointsScreen = (): ReactElement => {
                 </AppText>
                 {selection && (
                   <SelectionButtons
-                    onSelectAll={() => setSelection(new Set(matches))}
-                    onSelectNone={() => setSelection(new Set())}
+                    onSelectAll={() => setSelection(matches)}
+                    onSelectNone={() => setSelection([])}
                   />
                 )}
               </WrapRow>
