@@ -12,7 +12,6 @@ interface Props<T> {
   /** Gives each row a card of its own. */
   isSeparated?: boolean;
   header?: ReactElement;
-  footer?: ReactElement;
   empty?: ReactElement;
 }
 
@@ -23,7 +22,6 @@ const CardList = <T,>({
   renderRow,
   isSeparated = false,
   header,
-  footer,
   empty,
 }: Props<T>): ReactElement => {
   const styles = useStyles();
@@ -59,7 +57,6 @@ const CardList = <T,>({
       }}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
-      ListFooterComponent={footer}
       ListEmptyComponent={empty}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps='handled'

@@ -4,7 +4,7 @@ import {
   findMissingCourseReason,
 } from 'flight/greatCircle';
 import { getChartCode } from 'flight/points';
-import { formatDistanceValue } from 'formats/figures';
+import { formatDistanceWithUnit } from 'formats/figures';
 import type { Airport, AirportType, Frequency, Runway } from 'types/airport';
 import type { Position } from 'types/position';
 import type { DistanceUnit } from 'types/settings';
@@ -60,7 +60,10 @@ export const formatOffset = (
   position: Position,
   unit: DistanceUnit,
 ): string => {
-  const distance = `${formatDistanceValue(computeDistanceNm(airport, position), unit)} ${unit}`;
+  const distance = formatDistanceWithUnit(
+    computeDistanceNm(airport, position),
+    unit,
+  );
   if (findMissingCourseReason(airport, position))
     return `${distance} from ${getChartCode(airport)}`;
   const sector =

@@ -15,6 +15,11 @@ export const formatDistanceValue = (
   unit: DistanceUnit,
 ): string => formatTenths(convertDistance(distanceNm, unit));
 
+export const formatDistanceWithUnit = (
+  distanceNm: number,
+  unit: DistanceUnit,
+): string => `${formatDistanceValue(distanceNm, unit)} ${unit}`;
+
 export const formatFuel = (amount: number, unit: FuelUnit): string =>
   `${formatTenths(amount)} ${unit}`;
 

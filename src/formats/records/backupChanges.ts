@@ -3,6 +3,7 @@ import { dequal } from 'dequal';
 import type { BackupRecords } from 'formats/records/backup';
 import { formatRouteTitle } from 'formats/report/routeTitle';
 import type { Settings } from 'types/settings';
+import { omitById } from 'utils/collections';
 import { formatCount, formatInteger, joinParts } from 'utils/text';
 
 const NO_CHANGE = 'No change';
@@ -22,6 +23,10 @@ export interface BackupChange {
   removal?: string;
 }
 
+/** The JSON round trip drops undefined fields, as writing a backup does. */
+const isUnchanged = (current: unknown, restored: unknown): boolean =>
+  dequal(restored, JSON.parse(JSON.stringify(current)));
+
 const describeRemoval = (names: string[]): string | undefined => {
   if (names.length === 0) return undefined;
   const unlistedCount = names.length - MAX_LISTED_NAMES;
@@ -37,13 +42,10 @@ const compareLists = <T extends { id: string }>(
   getName: (item: T) => string,
 ): BackupChange => {
   const currentById = new Map(current.map((item) => [item.id, item]));
-  const restoredIds = new Set(restored.map(({ id }) => id));
-  const removed = current.filter(({ id }) => !restoredIds.has(id));
+  const removed = omitById(current, restored);
   const retained = restored.filter(({ id }) => currentById.has(id));
-  // The JSON round trip drops undefined fields, as writing a backup does.
   const changed = retained.filter(
-    (item) =>
-      !dequal(item, JSON.parse(JSON.stringify(currentById.get(item.id)))),
+    (item) => !isUnchanged(currentById.get(item.id), item),
   );
 
   const counts = {
@@ -68,7 +70,7 @@ const describeRouteChange = (
   { route: current }: BackupRecords,
   { route: restored }: BackupRecords,
 ): string => {
-  if (dequal(restored, JSON.parse(JSON.stringify(current)))) return NO_CHANGE;
+  if (isUnchanged(current, restored)) return NO_CHANGE;
   const { points } = restored;
   return points.length === 0
     ? 'Becomes empty'

@@ -3,6 +3,7 @@ import { useStackNavigation } from 'hooks/common/useStackNavigation';
 import { useCalculationAccess } from 'hooks/paywall/useCalculationAccess';
 import { useCalculation } from 'hooks/plan/useCalculation';
 import { undoRouteEdit } from 'store/actions/planActions';
+import { isUnlimited } from 'store/calculationAccess';
 import { useAppDispatch, useAppSelector } from 'store/typedHooks';
 import type { CalculationAccess } from 'types/entitlement';
 import { formatCount } from 'utils/text';
@@ -18,8 +19,7 @@ interface CalculateBarModel {
 }
 
 const describeCounter = (access: CalculationAccess): string | undefined => {
-  if (access.kind === 'subscribed' || access.kind === 'lifetime')
-    return undefined;
+  if (isUnlimited(access)) return undefined;
   return `${access.kind === 'free' ? access.remainingCount : 0} of ${FREE_CALCULATION_LIMIT} free calculations left`;
 };
 

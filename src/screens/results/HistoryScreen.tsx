@@ -9,7 +9,7 @@ import type { TagProps } from 'components/Tag';
 import { MAX_HISTORY_RESULTS } from 'constants/limits';
 import {
   formatDateTime,
-  formatDistanceValue,
+  formatDistanceWithUnit,
   formatEte,
   formatFuel,
 } from 'formats/figures';
@@ -28,7 +28,7 @@ const listResultTags = (
   distanceUnit: DistanceUnit,
 ): TagProps[] => [
   {
-    label: `${formatDistanceValue(result.totals.distanceNm, distanceUnit)} ${distanceUnit}`,
+    label: formatDistanceWithUnit(result.totals.distanceNm, distanceUnit),
     tone: 'info',
   },
   { label: formatEte(result.totals.eteMin), tone: 'info' },
