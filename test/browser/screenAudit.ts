@@ -21,6 +21,26 @@ export const emulateDoubleText = async (page) => {
   });
 };
 
+/**
+ * getAnimations() alone is not enough: toasts and pressed controls fade from JavaScript, and
+ * react-native-web gives a Modal its role in a render that follows the end of its animation.
+ */
+const isScreenSettled = () => {
+  const isOpaque = (element) =>
+    !element ||
+    (getComputedStyle(element).opacity === '1' &&
+      isOpaque(element.parentElement));
+
+  const fadingElements = document.querySelectorAll(
+    'button, [role=radio], [role=status]',
+  );
+  return (
+    document.getAnimations().length === 0 &&
+    [...fadingElements].every(isOpaque) &&
+    !document.querySelector('[aria-modal]:not([role=dialog])')
+  );
+};
+
 const findLayoutFaults = () => {
   const isShown = (element) =>
     element.checkVisibility() && !element.closest('[aria-hidden="true"]');
@@ -52,8 +72,9 @@ const findLayoutFaults = () => {
   ];
 };
 
-/** Returns the serious axe violations, small targets and clipped texts of the current screen. */
+/** Returns the serious axe violations, small targets and clipped texts of the settled screen. */
 export const auditScreen = async (page) => {
+  await page.waitForFunction(isScreenSettled);
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .analyze();
