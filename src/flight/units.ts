@@ -19,4 +19,4 @@ export const convertFuel = (
   amount: number,
   fromUnit: FuelUnit,
   toUnit: FuelUnit,
-): number => (amount / FUEL_PER_USG[fromUnit]) * FUEL_PER_USG[toUnit];
+): number => amount * (FUEL_PER_USG[toUnit] / FUEL_PER_USG[fromUnit]);

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { convertFuel } from 'flight/units';
 import type { RootState } from 'store/rootReducer';
 import type { AircraftProfile } from 'types/aircraftProfile';
 import type { CalculationResult } from 'types/calculationResult';
@@ -10,15 +11,15 @@ export const selectAircraft = ({
 }: RootState): AircraftProfile | undefined =>
   aircraft.find(({ id }) => id === route.aircraftId);
 
-/** Ignores an amount that no longer fits the aircraft, as after a restart between two writes. */
+/** The profile may have been edited since entry, so the amount is converted and capped to fit it. */
 export const selectFuelOnBoard = (state: RootState): number | undefined => {
   const { fuelOnBoard } = state.route;
   const aircraft = selectAircraft(state);
-  if (!fuelOnBoard || fuelOnBoard.fuelUnit !== aircraft?.fuelUnit)
-    return undefined;
-  return fuelOnBoard.amount <= (aircraft.usableFuel ?? Infinity)
-    ? fuelOnBoard.amount
-    : undefined;
+  if (!fuelOnBoard || !aircraft) return undefined;
+  return Math.min(
+    convertFuel(fuelOnBoard.amount, fuelOnBoard.fuelUnit, aircraft.fuelUnit),
+    aircraft.usableFuel ?? Infinity,
+  );
 };
 
 export const selectWaypointsById = createSelector(

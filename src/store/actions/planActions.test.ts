@@ -1,4 +1,4 @@
-import { saveAircraft } from 'store/actions/aircraftActions';
+import { removeAircraft, saveAircraft } from 'store/actions/aircraftActions';
 import {
   changePointIndex,
   chooseAircraft,
@@ -90,10 +90,7 @@ it.each(['38.1', '0', 'full'])('refuses fuel on board of %j', async (text) => {
 
 it.each([
   ['another aircraft is chosen', chooseAircraft('other')],
-  [
-    'the aircraft is edited',
-    saveAircraft({ ...AIRCRAFT, usableFuel: 30 }, AIRCRAFT),
-  ],
+  ['the aircraft is deleted', removeAircraft(AIRCRAFT)],
   ['the field is left blank', setFuelOnBoard(' ')],
 ])('clears the fuel on board when %s', async (_, action) => {
   const store = await startPlan();
@@ -101,10 +98,16 @@ it.each([
   expect(store.getState().route.fuelOnBoard).toBeUndefined();
 });
 
-it('ignores stored fuel on board in another unit', async () => {
-  const store = await startPlan({
-    ...ROUTE,
-    fuelOnBoard: { amount: 30, fuelUnit: 'L' },
-  });
-  expect(selectFuelOnBoard(store.getState())).toBeUndefined();
-});
+it.each([
+  ['keeps', { climbFuel: 1.5 }, 20],
+  ['keeps', { usableFuel: undefined }, 20],
+  ['converts', { fuelUnit: 'LB', usableFuel: 228 }, 120],
+  ['caps', { usableFuel: 15 }, 15],
+])(
+  '%s the fuel on board after the aircraft edit %p',
+  async (_, changes, expectedAmount) => {
+    const store = await startPlan();
+    await store.dispatch(saveAircraft({ ...AIRCRAFT, ...changes }, AIRCRAFT));
+    expect(selectFuelOnBoard(store.getState())).toBe(expectedAmount);
+  },
+);

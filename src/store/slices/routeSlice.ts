@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { INITIAL_RECORDS } from 'constants/records';
-import { aircraftDeleted, aircraftSaved } from 'store/slices/aircraftSlice';
+import { aircraftDeleted } from 'store/slices/aircraftSlice';
 import { addRecordsLoadedCase } from 'store/slices/recordEvents';
 import type { Route } from 'types/route';
 
@@ -21,15 +21,11 @@ export const routeSlice = createSlice({
   },
   extraReducers: (builder) => {
     addRecordsLoadedCase(builder, 'route');
-    builder
-      .addCase(aircraftSaved, (state, { payload }) => {
-        if (state.aircraftId === payload.id) delete state.fuelOnBoard;
-      })
-      .addCase(aircraftDeleted, (state, { payload }) => {
-        if (state.aircraftId !== payload.id) return;
-        delete state.aircraftId;
-        delete state.fuelOnBoard;
-      });
+    builder.addCase(aircraftDeleted, (state, { payload }) => {
+      if (state.aircraftId !== payload.id) return;
+      delete state.aircraftId;
+      delete state.fuelOnBoard;
+    });
   },
 });
 

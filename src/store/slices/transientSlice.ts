@@ -1,6 +1,6 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
-import { aircraftDeleted, aircraftSaved } from 'store/slices/aircraftSlice';
+import { aircraftDeleted } from 'store/slices/aircraftSlice';
 import {
   fileImported,
   importUndone,
@@ -67,12 +67,9 @@ export const transientSlice = createSlice({
         state.latestImport = payload;
       })
       // An undo is withdrawn once it could discard or contradict later work.
-      .addMatcher(
-        isAnyOf(recordsLoaded, aircraftSaved, aircraftDeleted),
-        (state) => {
-          delete state.routeUndo;
-        },
-      )
+      .addMatcher(isAnyOf(recordsLoaded, aircraftDeleted), (state) => {
+        delete state.routeUndo;
+      })
       .addMatcher(
         isAnyOf(
           recordsLoaded,
