@@ -1,6 +1,6 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 
-import type { Page } from '@playwright/test';
+import { test, type Page } from '@playwright/test';
 
 import { buildAircraft, buildRoute, TEST_DATE } from '../builders';
 
@@ -132,15 +132,12 @@ export class AppDriver {
   }
 
   async pickFile(buttonName, name, content) {
+    // Playwright decodes a buffer inside the page, which takes seconds for 5 MB on a throttled CPU.
+    const filePath = test.info().outputPath(name);
+    writeFileSync(filePath, content);
     const chooser = this.page.waitForEvent('filechooser');
     await this.press(buttonName);
-    await (
-      await chooser
-    ).setFiles({
-      name,
-      mimeType: 'application/octet-stream',
-      buffer: Buffer.from(content),
-    });
+    await (await chooser).setFiles(filePath);
   }
 
   async importFile(

@@ -70,21 +70,31 @@ test('a renamed KMZ is refused with its message', async ({ app }) => {
   await expect(app.getText('Unzip KMZ and import the KML')).toBeVisible();
 });
 
-test('a large file shows progress and can be cancelled', async ({
-  app,
-  page,
-  context,
-}) => {
-  await app.launch();
-  await (
-    await context.newCDPSession(page)
-  ).send('Emulation.setCPUThrottlingRate', { rate: 6 });
-  await app.importFile('large.kml', buildLargeKml(50_000));
-  await expect(
-    page.getByRole('progressbar', { name: 'File read' }),
-  ).toHaveAttribute('aria-valuenow', /^[1-9]/);
-  await app.press('Cancel');
-  await expect(app.getText(/^No waypoints yet/)).toBeVisible();
+// Throttling keeps the read from ending before Cancel is pressed, and slows every step as much.
+test.describe('with the CPU slowed 6 times', () => {
+  const timeout = 90_000;
+  const expectThrottled = expect.configure({ timeout });
+  test.use({ actionTimeout: timeout });
+  test.slow();
+
+  test('a large file shows progress and can be cancelled', async ({
+    app,
+    page,
+    context,
+  }) => {
+    await app.launch();
+    await app.openTab('Waypoints');
+    const devTools = await context.newCDPSession(page);
+    await devTools.send('Emulation.setCPUThrottlingRate', { rate: 6 });
+
+    await app.pickFile('Import KML', 'large.kml', buildLargeKml(50_000));
+    await expectThrottled(
+      page.getByRole('progressbar', { name: 'File read' }),
+    ).toHaveAttribute('aria-valuenow', /^[1-9]/);
+    await app.press('Cancel');
+
+    await expectThrottled(app.getText(/^No waypoints yet/)).toBeVisible();
+  });
 });
 
 test('several waypoints found by search are deleted at once', async ({
