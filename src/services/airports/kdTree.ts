@@ -1,12 +1,28 @@
 import { convertToRadians } from 'flight/angles';
+import {
+  computeBoundingBox,
+  computeBoxDistance,
+  findLongestAxis,
+  packBoxes,
+  type BoundingBox,
+} from 'services/airports/boundingBoxes';
 import { packIntegers, readInteger } from 'services/airports/integerArray';
 import { readPosition } from 'services/airports/positionTable';
 import type { Position } from 'types/position';
 
-// An implicit k-d tree of row indexes: the middle of each range is its node. Positions
-// are unit vectors, so the poles and the antimeridian need no special case.
 const ROW_WIDTH = 4;
-const AXIS_COUNT = 3;
+const MAX_LEAF_ROWS = 32;
+
+/**
+ * A k-d tree over unit vectors, so the poles and the antimeridian need no special case.
+ * Node n covers a range of `rows`, whose halves belong to nodes 2n + 1 and 2n + 2.
+ */
+export interface KdTree {
+  rows: string;
+  /** One per node. Splitting planes alone prune poorly for a position far from land. */
+  boxes: string;
+  firstLeaf: number;
+}
 
 const convertToUnitVector = ({ lat, lon }: Position): number[] => {
   const latRad = convertToRadians(lat);
@@ -18,41 +34,45 @@ const convertToUnitVector = ({ lat, lon }: Position): number[] => {
   ];
 };
 
-export const buildKdTree = (positions: string, rowCount: number): string => {
+export const buildKdTree = (positions: string, rowCount: number): KdTree => {
   const vectors = Array.from({ length: rowCount }, (_, row) =>
     convertToUnitVector(readPosition(positions, row)),
   );
+  const depth = Math.max(0, Math.ceil(Math.log2(rowCount / MAX_LEAF_ROWS)));
+  const firstLeaf = 2 ** depth - 1;
+  const boxes: BoundingBox[] = [];
 
-  const arrangeRows = (rows: number[], axis: number): number[] => {
-    if (rows.length <= 1) return rows;
+  const arrangeRows = (node: number, rows: number[]): number[] => {
+    boxes[node] = computeBoundingBox(rows.map((row) => vectors[row]));
+    if (node >= firstLeaf) return rows;
+    const axis = findLongestAxis(boxes[node]);
     rows.sort((first, second) => vectors[first][axis] - vectors[second][axis]);
     const middle = Math.floor(rows.length / 2);
-    const nextAxis = (axis + 1) % AXIS_COUNT;
     return [
-      ...arrangeRows(rows.slice(0, middle), nextAxis),
-      rows[middle],
-      ...arrangeRows(rows.slice(middle + 1), nextAxis),
+      ...arrangeRows(2 * node + 1, rows.slice(0, middle)),
+      ...arrangeRows(2 * node + 2, rows.slice(middle)),
     ];
   };
 
-  return packIntegers(arrangeRows([...vectors.keys()], 0), ROW_WIDTH);
+  const rows = arrangeRows(0, [...vectors.keys()]);
+  return {
+    rows: packIntegers(rows, ROW_WIDTH),
+    boxes: packBoxes(boxes),
+    firstLeaf,
+  };
 };
 
+/** Of rows at the same distance, returns the first. */
 export const findNearestRow = (
-  kdTree: string,
+  { rows, boxes, firstLeaf }: KdTree,
   positions: string,
   position: Position,
 ): number => {
   const target = convertToUnitVector(position);
-  // The distance along each axis from the target to the bounding box being visited.
-  const boxOffsets = [0, 0, 0];
   let nearestRow = 0;
   let nearestDistance = Infinity;
 
-  const visitRange = (start: number, end: number, axis: number): void => {
-    if (start >= end) return;
-    const middle = Math.floor((start + end) / 2);
-    const row = readInteger(kdTree, ROW_WIDTH, middle);
+  const visitRow = (row: number): void => {
     const vector = convertToUnitVector(readPosition(positions, row));
     const distance = Math.hypot(
       target[0] - vector[0],
@@ -66,24 +86,30 @@ export const findNearestRow = (
       nearestRow = row;
       nearestDistance = distance;
     }
-
-    const nextAxis = (axis + 1) % AXIS_COUNT;
-    const planeOffset = target[axis] - vector[axis];
-    const isLowerHalfNearer = planeOffset < 0;
-    if (isLowerHalfNearer) visitRange(start, middle, nextAxis);
-    else visitRange(middle + 1, end, nextAxis);
-
-    const previousOffset = boxOffsets[axis];
-    boxOffsets[axis] = planeOffset;
-    if (
-      Math.hypot(boxOffsets[0], boxOffsets[1], boxOffsets[2]) <= nearestDistance
-    ) {
-      if (isLowerHalfNearer) visitRange(middle + 1, end, nextAxis);
-      else visitRange(start, middle, nextAxis);
-    }
-    boxOffsets[axis] = previousOffset;
   };
 
-  visitRange(0, kdTree.length / ROW_WIDTH, 0);
+  const visitNode = (node: number, start: number, end: number): void => {
+    if (node >= firstLeaf) {
+      for (let index = start; index < end; index++)
+        visitRow(readInteger(rows, ROW_WIDTH, index));
+      return;
+    }
+    const middle = Math.floor((start + end) / 2);
+    const children = [
+      { node: 2 * node + 1, start, end: middle },
+      { node: 2 * node + 2, start: middle, end },
+    ]
+      .map((child) => ({
+        child,
+        distance: computeBoxDistance(boxes, child.node, target),
+      }))
+      .sort((first, second) => first.distance - second.distance);
+    for (const { child, distance } of children) {
+      if (distance <= nearestDistance)
+        visitNode(child.node, child.start, child.end);
+    }
+  };
+
+  visitNode(0, 0, rows.length / ROW_WIDTH);
   return nearestRow;
 };

@@ -1,3 +1,4 @@
+import type { KdTree } from 'services/airports/kdTree';
 import type { LineTable } from 'services/airports/lineTable';
 
 /**
@@ -17,5 +18,5 @@ export interface PackedCatalog {
 /** The part that search does not need. Its rows are those of the catalog. */
 export interface PackedDetails {
   facilityLines: LineTable;
-  kdTree: string;
+  kdTree: KdTree;
 }
